@@ -1,0 +1,19 @@
+import { addDays, format, formatISO, startOfDay, subDays } from 'date-fns';
+
+/** YYYY-MM-DD on the device's calendar. */
+export const localDateOf = (date: Date) => formatISO(date, { representation: 'date' });
+
+/** Noon, since some zones have no midnight on the day that their clocks change. */
+export const noonOf = (localDate: string) => new Date(`${localDate}T12:00:00`);
+
+export const daysBefore = (noon: Date, days: number) => localDateOf(subDays(noon, days));
+
+export const msUntilTomorrow = (now: Date) =>
+  startOfDay(addDays(noonOf(localDateOf(now)), 1)).getTime() - now.getTime();
+
+export function dayHeading(localDate: string, today: string): string {
+  if (localDate === today) return 'Today';
+  if (localDate === daysBefore(noonOf(today), 1)) return 'Yesterday';
+  const thisYear = localDate.slice(0, 4) === today.slice(0, 4);
+  return format(noonOf(localDate), thisYear ? 'EEE d MMMM' : 'EEE d MMMM yyyy');
+}
