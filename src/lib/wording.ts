@@ -1,0 +1,22 @@
+/** "45 sec" under a minute, and whole minutes from there. */
+export function lengthInWords(seconds: number): string {
+  return seconds < 60 ? `${seconds} sec` : `${Math.floor(seconds / 60)} min`;
+}
+
+export function clockFace(seconds: number): string {
+  const twoDigits = (value: number) => String(value).padStart(2, '0');
+  return `${twoDigits(Math.floor(seconds / 60))}:${twoDigits(seconds % 60)}`;
+}
+
+export function nounFor(count: number, singular: string): string {
+  return count === 1 ? singular : `${singular}s`;
+}
+
+export function counted(count: number, singular: string): string {
+  return `${count} ${nounFor(count, singular)}`;
+}
+
+export function signed(value: number): string {
+  if (value === 0) return '0';
+  return value > 0 ? `+${value}` : `−${-value}`;
+}

@@ -1,0 +1,33 @@
+import { elapsedMs, halted, started, ZEROED } from '@/lib/stopwatch';
+
+import type { AppPresence, Presence } from './device';
+
+const LIMIT_MS = 10000;
+
+/**
+ * Gives up waiting for a slow store. The store's own sheet takes the app out of `active`, and
+ * that time is the person's, so it does not count.
+ */
+export function withinStoreLimit<Result>(call: Promise<Result>, presence: AppPresence) {
+  return new Promise<Result | 'unavailable'>((resolve) => {
+    let waited = ZEROED;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    const finish = (result: Result | 'unavailable') => {
+      clearTimeout(timer);
+      stopFollowing();
+      resolve(result);
+    };
+    const follow = (state: Presence) => {
+      const now = performance.now();
+      clearTimeout(timer);
+      waited = state === 'active' ? started(waited, now) : halted(waited, now);
+      if (state !== 'active') return;
+      timer = setTimeout(() => finish('unavailable'), LIMIT_MS - elapsedMs(waited, now));
+    };
+
+    const stopFollowing = presence.onChange(follow);
+    follow(presence.current());
+    void call.then(finish);
+  });
+}

@@ -1,0 +1,67 @@
+import { createStore } from 'zustand';
+
+import type { DelayEngine, EngineFault, EngineMode } from '@/services/DelayEngine';
+import type { InputBatch } from '@/types/audio';
+
+import type { DeviceStore } from './deviceStore';
+
+/** No room is exactly silent for this long: the system has given the microphone to another app. */
+const TAKEN_AFTER_SEC = 3;
+
+interface LineState {
+  status: 'closed' | 'asking' | 'opening' | 'open';
+  /** Why the line last failed to open or closed by itself. */
+  fault: EngineFault | null;
+  microphoneTaken: boolean;
+}
+
+/** One screen's use of the audio engine, from the permission to the close. */
+export function createLineStore(engine: DelayEngine, device: DeviceStore, mode: EngineMode) {
+  const store = createStore<LineState>(() => ({
+    status: 'closed',
+    fault: null,
+    microphoneTaken: false,
+  }));
+  const { getState, setState } = store;
+  let closings = 0;
+  let silentSec = 0;
+
+  function close(fault: EngineFault | null = null) {
+    const { status } = getState();
+    if (status === 'closed') return;
+    closings++;
+    if (status !== 'asking') void engine.close();
+    setState({ status: 'closed', fault, microphoneTaken: false });
+  }
+
+  /** Resolves with whether this call opened the line and nothing has closed it since. */
+  async function open(): Promise<boolean> {
+    if (getState().status !== 'closed') return false;
+    const closingsBefore = closings;
+    const abandoned = () => closings !== closingsBefore;
+    silentSec = 0;
+
+    setState({ status: 'asking', fault: null });
+    const allowed = await device.askForMicrophone();
+    if (!allowed && !abandoned()) close();
+    if (abandoned()) return false;
+
+    setState({ status: 'opening' });
+    const result = await engine.open(mode);
+    if (abandoned()) return false;
+    if (result.opened) setState({ status: 'open' });
+    else close(result.fault);
+    return result.opened;
+  }
+
+  function hear({ samples, sampleRate }: InputBatch) {
+    const silent = samples.every((sample) => sample === 0);
+    silentSec = silent ? silentSec + samples.length / sampleRate : 0;
+    const microphoneTaken = silentSec >= TAKEN_AFTER_SEC;
+    if (microphoneTaken !== getState().microphoneTaken) setState({ microphoneTaken });
+  }
+
+  return { ...store, mode, open, close, hear };
+}
+
+export type LineStore = ReturnType<typeof createLineStore>;

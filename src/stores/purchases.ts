@@ -1,0 +1,51 @@
+import type { Entitlement } from '@/lib/records';
+import { UNLOCK_PRODUCT_ID } from '@/services/BillingService';
+import type { Services } from '@/services/Services';
+import { withinStoreLimit } from '@/services/storeLimit';
+
+import type { RecordStore } from './recordStore';
+import type { ToastStore } from './toastStore';
+
+export type StoreOutcome = 'purchased' | 'pending' | 'cancelled' | 'unavailable' | 'nothing-owned';
+
+/** Turns the store's answers into the entitlement. One that comes after the limit still unlocks. */
+export function createPurchases(
+  { billing, installMarker, presence }: Services,
+  entitlement: RecordStore<Entitlement>,
+  toasts: ToastStore,
+) {
+  function unlock(token?: string) {
+    // Unlocking never depends on the token.
+    if (token) installMarker.savePurchaseToken(token).catch(() => undefined);
+    toasts.show({ kind: 'done', text: 'Everything is unlocked' });
+    void entitlement.change({
+      unlocked: true,
+      productId: UNLOCK_PRODUCT_ID,
+      verifiedAt: new Date().toISOString(),
+    });
+  }
+
+  async function buy(): Promise<StoreOutcome> {
+    const result = await billing.buy();
+    if (result.status === 'purchased') unlock(result.token);
+    return result.status;
+  }
+
+  async function restore(): Promise<StoreOutcome> {
+    const owned = await billing.restore();
+    if (owned === 'unavailable') return owned;
+    if (!owned.includes(UNLOCK_PRODUCT_ID)) return 'nothing-owned';
+    unlock();
+    return 'purchased';
+  }
+
+  return {
+    getProduct: () => withinStoreLimit(billing.getProduct(), presence),
+    buy: () => withinStoreLimit(buy(), presence),
+    restore: () => withinStoreLimit(restore(), presence),
+    watchLatePurchases: () =>
+      billing.onLatePurchase(({ productId, token }) => {
+        if (productId === UNLOCK_PRODUCT_ID) unlock(token);
+      }),
+  };
+}
