@@ -1,0 +1,15 @@
+/** An attempt that counts. */
+export interface JudgedAttempt {
+  verdict: 'gentle' | 'sudden';
+  /** From 10% to 90% of the peak, rounded down, and at most 400. */
+  riseMs: number;
+  /** The envelope from 0 to 1, always over the same length of time, from just before the rise. */
+  curve: number[];
+  /** The 10% point, from 0 to 1 along the curve. */
+  riseStart: number;
+  /** The 90% point, from 0 to 1 along the curve. */
+  riseEnd: number;
+}
+
+/** `quiet` and `noisy` are not counted: the voice was too faint, or the room too loud. */
+export type OnsetOutcome = JudgedAttempt | { verdict: 'quiet' | 'noisy' };
