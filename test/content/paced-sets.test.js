@@ -1,0 +1,51 @@
+import sets from '@/content/paced-sets.json';
+
+import { aLineOfAtMost, aSlug, repeated, wordsOf } from './words';
+
+const sentences = sets.flatMap((set) => set.sentences);
+
+/** For each sentence of a set, the syllables in its longest word. */
+const longestWords = (set) =>
+  set.sentences.map(({ syllables }) =>
+    Math.max(...wordsOf(syllables).map(({ parts }) => parts.length)),
+  );
+
+test('there are at least eight sets', () => {
+  expect(sets.length).toBeGreaterThanOrEqual(8);
+});
+
+test('no id, title or sentence is used twice', () => {
+  expect(repeated([...sets, ...sentences].map(({ id }) => id))).toEqual([]);
+  expect(repeated(sets.map(({ title }) => title))).toEqual([]);
+  expect(repeated(sentences.map(({ syllables }) => syllables.join('')))).toEqual([]);
+});
+
+test('the first sets rise from one-syllable words to longer ones', () => {
+  const [first, second, third] = sets.map(longestWords);
+  expect(new Set(first)).toEqual(new Set([1]));
+  expect(new Set(second)).toEqual(new Set([2]));
+  expect(Math.min(...third)).toBeGreaterThanOrEqual(3);
+});
+
+describe.each(sets)('$id', (set) => {
+  test('is complete and fits its sheet', () => {
+    expect(set).toEqual({
+      id: aSlug,
+      title: aLineOfAtMost(20),
+      aim: aLineOfAtMost(50),
+      suggestedSpm: expect.any(Number),
+      sentences: set.sentences.map(() => ({ id: aSlug, syllables: expect.any(Array) })),
+    });
+  });
+
+  test('suggests a rate that the control can show', () => {
+    expect(set.suggestedSpm).toBeGreaterThanOrEqual(40);
+    expect(set.suggestedSpm).toBeLessThanOrEqual(200);
+    expect(set.suggestedSpm % 5).toBe(0);
+  });
+
+  test('has at least 15 sentences of at most 16 syllables', () => {
+    expect(set.sentences.length).toBeGreaterThanOrEqual(15);
+    expect(set.sentences.filter(({ syllables }) => syllables.length > 16)).toEqual([]);
+  });
+});
