@@ -1,0 +1,168 @@
+import { setImmediate as settle } from 'node:timers/promises';
+
+function load(adapter, packages) {
+  jest.resetModules();
+  for (const [name, exported] of Object.entries(packages)) jest.doMock(name, () => exported);
+  return require(`../../modules/device/${adapter}`)[adapter];
+}
+
+describe('the microphone', () => {
+  const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
+  const NEVER_ASKED = { status: 'undetermined', granted: false, canAskAgain: true };
+  const ASK_AGAIN = { status: 'denied', granted: false, canAskAgain: true };
+  const BLOCKED = { status: 'denied', granted: false, canAskAgain: false };
+
+  function launch(permission) {
+    const read = jest.fn().mockResolvedValue(permission);
+    const dialog = jest.fn().mockResolvedValue(permission);
+    const openSettings = jest.fn().mockResolvedValue();
+    const microphone = load('microphone', {
+      'expo-audio': {
+        getRecordingPermissionsAsync: read,
+        requestRecordingPermissionsAsync: dialog,
+      },
+      'expo-linking': { openSettings },
+    });
+    return { microphone, read, dialog, openSettings };
+  }
+
+  test.each([
+    ['a grant', 'granted', GRANTED],
+    ['a first launch', 'undetermined', NEVER_ASKED],
+    ['a lapsed "Only this time"', 'undetermined', ASK_AGAIN],
+    ['a lasting refusal', 'denied', BLOCKED],
+  ])('reads %s as %s, with no dialog', async (_, expected, permission) => {
+    const { microphone, dialog } = launch(permission);
+
+    expect(await microphone.read()).toBe(expected);
+    expect(dialog).not.toHaveBeenCalled();
+  });
+
+  test('passes on a grant from the dialog', async () => {
+    expect(await launch(GRANTED).microphone.request()).toBe('granted');
+  });
+
+  test('stays denied after a first refusal on Android, until it is granted', async () => {
+    const { microphone, read } = launch(ASK_AGAIN);
+
+    expect(await microphone.request()).toBe('denied');
+    expect(await microphone.read()).toBe('denied');
+    read.mockResolvedValue(GRANTED);
+    expect(await microphone.read()).toBe('granted');
+  });
+
+  test('can be asked for again after a visit to the settings', async () => {
+    const { microphone } = launch(ASK_AGAIN);
+    await microphone.request();
+    await microphone.openSettings();
+
+    expect(await microphone.read()).toBe('undetermined');
+  });
+
+  test('stays denied where the settings will not open', async () => {
+    const { microphone, openSettings } = launch(ASK_AGAIN);
+    openSettings.mockRejectedValue(new Error('no such page'));
+    await microphone.request();
+    await microphone.openSettings();
+
+    expect(await microphone.read()).toBe('denied');
+  });
+});
+
+describe('presence', () => {
+  test.each([
+    ['active', 'active'],
+    ['background', 'background'],
+    ['inactive', 'inactive'],
+    ['unknown', 'inactive'],
+  ])('gives %s as %s', (currentState, expected) => {
+    const remove = jest.fn();
+    const addEventListener = jest.fn(() => ({ remove }));
+    const presence = load('presence', {
+      'react-native': { AppState: { currentState, addEventListener } },
+    });
+    const listener = jest.fn();
+
+    const stop = presence.onChange(listener);
+    Object.fromEntries(addEventListener.mock.calls).change(currentState);
+    stop();
+
+    expect(presence.current()).toBe(expected);
+    expect(listener.mock.calls).toEqual([[expected]]);
+    expect(remove).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('vibration', () => {
+  function launch(OS, motor) {
+    return load('vibration', {
+      'react-native': { Platform: { OS } },
+      'expo-haptics': {
+        ImpactFeedbackStyle: { Heavy: 'heavy', Light: 'light' },
+        AndroidHaptics: { Virtual_Key: 'virtual-key' },
+        impactAsync: motor,
+        performAndroidHapticsAsync: motor,
+      },
+    });
+  }
+
+  test.each([
+    ['ios', 'beat', 'heavy'],
+    ['ios', 'touch', 'light'],
+    ['android', 'beat', 'heavy'],
+    ['android', 'touch', 'virtual-key'],
+  ])('on %s a %s is %s', (platform, kind, expected) => {
+    const motor = jest.fn().mockResolvedValue();
+    launch(platform, motor).pulse(kind);
+
+    expect(motor.mock.calls).toEqual([[expected]]);
+  });
+
+  test('a failure is caught, and nothing is left to await', async () => {
+    const failure = Promise.reject(new Error('no motor'));
+    const caught = jest.spyOn(failure, 'catch');
+
+    expect(launch('ios', () => failure).pulse('beat')).toBeUndefined();
+    await expect(caught.mock.results[0].value).resolves.toBeUndefined();
+  });
+});
+
+describe('the announcer', () => {
+  function launch(isScreenReaderEnabled) {
+    const listeners = {};
+    const spoken = [];
+    const AccessibilityInfo = {
+      isScreenReaderEnabled,
+      addEventListener: (name, listener) => (listeners[name] = listener),
+      announceForAccessibility: (message) => spoken.push(message),
+    };
+    const announcer = load('announcer', { 'react-native': { AccessibilityInfo } });
+    return { announcer, spoken, switchReader: listeners.screenReaderChanged };
+  }
+
+  test('speaks through the screen reader and follows its switch', async () => {
+    const { announcer, spoken, switchReader } = launch(async () => true);
+    await settle();
+    announcer.announce('Paused');
+
+    expect(spoken).toEqual(['Paused']);
+    expect(announcer.isScreenReaderOn()).toBe(true);
+    switchReader(false);
+    expect(announcer.isScreenReaderOn()).toBe(false);
+  });
+
+  test('a slow first answer does not undo a newer change', async () => {
+    const { announcer, switchReader } = launch(async () => false);
+    switchReader(true);
+    await settle();
+
+    expect(announcer.isScreenReaderOn()).toBe(true);
+  });
+
+  test('no answer counts as off', async () => {
+    const { announcer } = launch(() => Promise.reject(new Error('no service')));
+    await settle();
+
+    expect(announcer.isScreenReaderOn()).toBe(false);
+  });
+});
