@@ -1,0 +1,11 @@
+const APP_GROUPS = 'com.apple.security.application-groups';
+
+/** @type {import('@bacons/apple-targets/app.plugin').ConfigFunction} */
+module.exports = (app) => ({
+  type: 'widget',
+  name: 'AndanteWidget',
+  displayName: app.name,
+  bundleIdentifier: '.widget',
+  deploymentTarget: '16.4',
+  entitlements: { [APP_GROUPS]: app.ios.entitlements[APP_GROUPS] },
+});
