@@ -83,4 +83,4 @@ export const NO_DETAILS = {
   suddenCount: null,
 };
 
-export type SessionDetails = { tool: Tool } & Partial<Pick<Session, keyof typeof NO_DETAILS>>;
+export type SessionDetails = Partial<Pick<Session, keyof typeof NO_DETAILS>>;

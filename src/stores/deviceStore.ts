@@ -3,7 +3,7 @@ import { shallow } from 'zustand/shallow';
 
 import type { MicrophonePermission } from '@/services/device';
 import type { Services } from '@/services/Services';
-import type { AudioRoute } from '@/types/audio';
+import type { AudioRoute, OutputKind } from '@/types/audio';
 
 interface DeviceState {
   route: AudioRoute;
@@ -36,6 +36,11 @@ export function createDeviceStore({ engine, microphone, presence }: Services) {
   return {
     ...store,
     setRoute,
+
+    onOutputChange: (listener: (output: OutputKind) => void) =>
+      store.subscribe(({ route }, before) => {
+        if (route.output !== before.route.output) listener(route.output);
+      }),
 
     async readRoute() {
       setRoute(await engine.getRoute().catch(() => UNKNOWN_ROUTE));

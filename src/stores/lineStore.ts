@@ -34,24 +34,27 @@ export function createLineStore(engine: DelayEngine, device: DeviceStore, mode: 
     setState({ status: 'closed', fault, microphoneTaken: false });
   }
 
-  /** Resolves with whether this call opened the line and nothing has closed it since. */
-  async function open(): Promise<boolean> {
-    if (getState().status !== 'closed') return false;
+  /** `dropped` is a call that came twice, or whose line was closed before it could open. */
+  async function open(): Promise<'open' | 'refused' | 'dropped'> {
+    if (getState().status !== 'closed') return 'dropped';
     const closingsBefore = closings;
-    const abandoned = () => closings !== closingsBefore;
+    const refuse = (fault: EngineFault | null) => {
+      close(fault);
+      return 'refused' as const;
+    };
     silentSec = 0;
 
     setState({ status: 'asking', fault: null });
     const allowed = await device.askForMicrophone();
-    if (!allowed && !abandoned()) close();
-    if (abandoned()) return false;
+    if (closings !== closingsBefore) return 'dropped';
+    if (!allowed) return refuse(null);
 
     setState({ status: 'opening' });
     const result = await engine.open(mode);
-    if (abandoned()) return false;
-    if (result.opened) setState({ status: 'open' });
-    else close(result.fault);
-    return result.opened;
+    if (closings !== closingsBefore) return 'dropped';
+    if (!result.opened) return refuse(result.fault);
+    setState({ status: 'open' });
+    return 'open';
   }
 
   function hear({ samples, sampleRate }: InputBatch) {
@@ -61,7 +64,5 @@ export function createLineStore(engine: DelayEngine, device: DeviceStore, mode: 
     if (microphoneTaken !== getState().microphoneTaken) setState({ microphoneTaken });
   }
 
-  return { ...store, mode, open, close, hear };
+  return { ...store, open, close, hear };
 }
-
-export type LineStore = ReturnType<typeof createLineStore>;

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 
 import { localDateOf } from '@/lib/log/days';
-import { NO_DETAILS, type Session, type SessionDetails } from '@/lib/records';
+import { NO_DETAILS, type Session, type SessionDetails, type Tool } from '@/lib/records';
 import { elapsedMs, halted, started, type Stopwatch, ZEROED } from '@/lib/stopwatch';
 import { lengthInWords } from '@/lib/wording';
 
@@ -16,21 +16,18 @@ interface PracticeState {
 }
 
 /** The life of one tool's sessions, from Start to the saved entry. */
-export function createPracticeStore(
-  { log, settings, toasts, cues }: Stores,
-  firstDetails: SessionDetails,
-) {
+export function createPracticeStore({ log, settings, toasts, cues }: Stores, tool: Tool) {
   const store = createStore<PracticeState>(() => ({ phase: 'idle', stopwatch: ZEROED }));
   const { getState, setState } = store;
   const minimumSec = () => settings.getState().value.minSessionSec;
-  let details = firstDetails;
+  let details: SessionDetails = {};
   let opening: Pick<Session, 'id' | 'startedAt' | 'localDate'> | null = null;
 
   /** Null while it is too short to save. */
   function sessionSoFar(): Session | null {
     const durationSec = Math.floor(elapsedMs(getState().stopwatch, performance.now()) / 1000);
     if (!opening || durationSec < minimumSec()) return null;
-    return { ...opening, durationSec, ...NO_DETAILS, ...details };
+    return { ...opening, tool, durationSec, ...NO_DETAILS, ...details };
   }
 
   function keepDraft() {

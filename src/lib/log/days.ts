@@ -1,4 +1,4 @@
-import { addDays, format, formatISO, startOfDay, subDays } from 'date-fns';
+import { format, formatISO, subDays } from 'date-fns';
 
 /** YYYY-MM-DD on the device's calendar. */
 export const localDateOf = (date: Date) => formatISO(date, { representation: 'date' });
@@ -7,9 +7,6 @@ export const localDateOf = (date: Date) => formatISO(date, { representation: 'da
 export const noonOf = (localDate: string) => new Date(`${localDate}T12:00:00`);
 
 export const daysBefore = (noon: Date, days: number) => localDateOf(subDays(noon, days));
-
-export const msUntilTomorrow = (now: Date) =>
-  startOfDay(addDays(noonOf(localDateOf(now)), 1)).getTime() - now.getTime();
 
 export function dayHeading(localDate: string, today: string): string {
   if (localDate === today) return 'Today';

@@ -32,3 +32,8 @@ export function nextPlace(
 export function sentenceBack({ sentence, unit }: Place): Place {
   return sentenceStart(unit > 1 ? sentence : Math.max(0, sentence - 1));
 }
+
+export function shareDone({ sentence, unit }: Place, script: Script): number {
+  const unitsIn = (part: Script) => part.reduce((sum, { units }) => sum + units.length, 0);
+  return (unitsIn(script.slice(0, sentence)) + unit) / unitsIn(script);
+}

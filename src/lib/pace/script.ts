@@ -43,3 +43,7 @@ export function indexRuns(length: number, endsRun: (index: number) => boolean): 
   }
   return runs;
 }
+
+export function paragraphsOf(script: Script): number[][] {
+  return indexRuns(script.length, (at) => script[at]?.paragraph !== script[at + 1]?.paragraph);
+}

@@ -33,6 +33,9 @@ const draftOf = (session: Session) => sessionsAt(DRAFT + session.id);
 export function createRepository(installMarker: InstallMarker, onRepair: () => void) {
   const shelf = createShelf(onRepair);
 
+  // A draft written since launch belongs to practice that is still going, or still in memory.
+  const ownDrafts = new Set<string>();
+
   let lastJob: Promise<unknown> = Promise.resolve();
   function queued<Args extends unknown[], Result>(job: (...args: Args) => Promise<Result>) {
     return (...args: Args) => {
@@ -72,7 +75,8 @@ export function createRepository(installMarker: InstallMarker, onRepair: () => v
         log.errors.push(error);
         return [];
       };
-      const keys = await shelf.keysUnder(LOG, DRAFT).catch(noteError);
+      const stored = await shelf.keysUnder(LOG, DRAFT).catch(noteError);
+      const keys = stored.filter((key) => !ownDrafts.has(key));
       for (const [index, key] of keys.sort().reverse().entries()) {
         const sessions = await shelf.read(sessionsAt(key)).catch(noteError);
         (key.startsWith(LOG) ? log.sessions : log.drafts).push(...sessions.sort(newestFirst));
@@ -82,7 +86,10 @@ export function createRepository(installMarker: InstallMarker, onRepair: () => v
       return log;
     }),
 
-    writeDraft: queued((session: Session) => shelf.write(draftOf(session), [session])),
+    writeDraft: queued((session: Session) => {
+      ownDrafts.add(draftOf(session).key);
+      return shelf.write(draftOf(session), [session]);
+    }),
 
     addSession: queued(async (session: Session) => {
       await shelf.change(monthOf(session), (month) => withSession(month, session));

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { GAP } from '@/theme';
+
+import type { IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+import { PillButton } from './PillButton';
+import { Row } from './Row';
+import { Words } from './Words';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  detail?: string;
+  action: { label: string; run(): void };
+}
+
+/** Stands where there is nothing to show, and offers the way on. */
+export function QuietMessage({ icon, title, detail, action }: Props) {
+  return (
+    <View style={styles.message}>
+      <IconDisc name={icon} size={60} />
+      <Words as="subheading" role="heading" centred>
+        {title}
+      </Words>
+      {detail && (
+        <Words tone="soft" centred>
+          {detail}
+        </Words>
+      )}
+      <Row style={styles.action}>
+        <PillButton label={action.label} onPress={action.run} />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: GAP.medium,
+    maxWidth: 400,
+    paddingVertical: GAP.wide,
+    paddingHorizontal: GAP.page,
+  },
+  action: { minWidth: 220, marginTop: GAP.small },
+});

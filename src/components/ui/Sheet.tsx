@@ -1,0 +1,62 @@
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLUMN_WIDTH, CORNER, GAP, usePalette } from '@/theme';
+
+import { Overlay, type OverlayProps } from './Overlay';
+import { RoundButton } from './RoundButton';
+import { Row } from './Row';
+import { Words } from './Words';
+
+function Paper({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.paper, { backgroundColor: usePalette().raised }]} />;
+}
+
+export function Sheet({ title, onClose, children }: OverlayProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay title={title} onClose={onClose}>
+      <View style={styles.column}>
+        <BottomSheet
+          enablePanDownToClose
+          onClose={onClose}
+          topInset={insets.top + GAP.wide}
+          backgroundComponent={Paper}
+          handleComponent={null}
+          // Its defaults present the whole sheet to a screen reader as one slider.
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+        >
+          <BottomSheetScrollView>
+            <View style={[styles.content, { paddingBottom: insets.bottom + GAP.wide }]}>
+              <Row spread>
+                <Words as="heading" role="heading" style={styles.title}>
+                  {title}
+                </Words>
+                <RoundButton label="Close" icon="close" onPress={onClose} />
+              </Row>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH + 2 * GAP.page,
+    pointerEvents: 'box-none',
+  },
+  paper: { borderTopLeftRadius: CORNER.large, borderTopRightRadius: CORNER.large },
+  content: { padding: GAP.page, gap: GAP.medium },
+  title: { flex: 1 },
+});

@@ -1,0 +1,41 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { LETTERING, type Lettering, type Tone, useTone } from '@/theme';
+
+/** Large system text doubles reading sizes; display sizes stop here, or whole words would not fit. */
+const LARGEST_SCALED_SIZE = 48;
+
+interface Props extends TextProps {
+  as?: Lettering;
+  tone?: Tone;
+  centred?: boolean;
+  /** Figures of one width, for numbers that change in place. */
+  tabular?: boolean;
+  scale?: number;
+}
+
+export function Words(props: Props) {
+  const { as = 'body', tone = 'ink', centred, tabular, scale = 1, style, ...rest } = props;
+  const color = useTone(tone);
+  const { fontSize, lineHeight } = LETTERING[as];
+  return (
+    <Text
+      maxFontSizeMultiplier={Math.max(1, LARGEST_SCALED_SIZE / (fontSize * scale))}
+      {...rest}
+      style={[
+        styles[as],
+        { color },
+        scale !== 1 && { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
+        centred && styles.centred,
+        tabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...LETTERING,
+  centred: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
