@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+
+import { Quantity, Row, Stepper, Words } from '@/components/ui';
+import { OFFSET_MS } from '@/lib/ranges';
+import { signed } from '@/lib/wording';
+
+interface Props {
+  offsetMs: number;
+  onChange(offsetMs: number): void;
+}
+
+export function OffsetControl({ offsetMs, onChange }: Props) {
+  return (
+    <View>
+      <Stepper
+        name="offset"
+        unit="milliseconds"
+        value={offsetMs}
+        range={OFFSET_MS}
+        onChange={onChange}
+      >
+        <Quantity value={signed(offsetMs)} unit="ms offset" />
+      </Stepper>
+      <Row spread>
+        <Words as="small" tone="soft">
+          − Echo later
+        </Words>
+        <Words as="small" tone="soft">
+          + Echo sooner
+        </Words>
+      </Row>
+    </View>
+  );
+}

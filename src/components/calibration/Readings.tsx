@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Row, useSurface, Words } from '@/components/ui';
+import { READINGS_NEEDED } from '@/lib/calibration/readings';
+import { CORNER, GAP } from '@/theme';
+
+function Reading({ number, ms }: { number: number; ms?: number }) {
+  const tone = ms === undefined ? undefined : 'accent';
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`Reading ${number}: ${ms === undefined ? 'not taken' : `${ms} milliseconds`}`}
+      style={[styles.reading, useSurface(tone)]}
+    >
+      <Words as="subheading" tone={tone ?? 'soft'} maxFontSizeMultiplier={1.3}>
+        {ms ?? '·'}
+      </Words>
+      <Words as="small" tone="soft" maxFontSizeMultiplier={1.3}>
+        ms
+      </Words>
+    </View>
+  );
+}
+
+export function Readings({ readings }: { readings: number[] }) {
+  return (
+    <Row gap={GAP.small}>
+      {Array.from({ length: READINGS_NEEDED }, (_, index) => (
+        <Reading key={index} number={index + 1} ms={readings[index]} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  reading: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: GAP.medium,
+    borderRadius: CORNER.medium,
+  },
+});

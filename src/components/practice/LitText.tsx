@@ -1,0 +1,91 @@
+import { type ReactNode, useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { Script } from '@/lib/pace/script';
+import { GAP, LETTERING } from '@/theme';
+
+import { type Lighting, LitSentence } from './LitSentence';
+
+/** Where in the view the lit line is held, so that the lines to come can be seen. */
+const EYE_LINE = 0.4;
+
+interface Props extends Lighting {
+  script: Script;
+  /** The sentences to show, by index. */
+  paragraphs: number[][];
+  centred?: boolean;
+  style: ViewStyle;
+  /** Shown after the text. */
+  children?: ReactNode;
+}
+
+/** Text with one syllable or word lit, which scrolls to follow the light. */
+export function LitText({ script, paragraphs, centred, style, children, ...lighting }: Props) {
+  const scroller = useRef<ScrollView>(null);
+  const page = useRef<View>(null);
+  const viewHeight = useRef(0);
+  const litLine = useRef(0);
+  const reducedMotion = useReducedMotion();
+  const { fontScale } = useWindowDimensions();
+  const em = LETTERING[lighting.as].fontSize * lighting.scale * Math.min(2, fontScale);
+
+  function follow(spot: View) {
+    if (!page.current) return;
+    spot.measureLayout(page.current, (_left, top, _width, height) => {
+      if (Math.abs(top - litLine.current) < height / 2) return;
+      litLine.current = top;
+      const y = Math.max(0, top + height / 2 - viewHeight.current * EYE_LINE);
+      scroller.current?.scrollTo({ y, animated: !reducedMotion });
+    });
+  }
+
+  return (
+    <View style={style}>
+      <ScrollView
+        ref={scroller}
+        tabIndex={0}
+        nestedScrollEnabled
+        alwaysBounceVertical={false}
+        style={styles.scroller}
+        onLayout={(event) => (viewHeight.current = event.nativeEvent.layout.height)}
+      >
+        <View
+          ref={page}
+          collapsable={false}
+          style={[styles.page, { gap: em * (centred ? 0.3 : 0.8) }]}
+        >
+          {paragraphs.map((sentences) => (
+            <View
+              key={sentences[0]}
+              style={[styles.paragraph, centred && styles.centred, { columnGap: em * 0.3 }]}
+            >
+              {sentences.map((index) => {
+                const sentence = script[index];
+                return (
+                  sentence && (
+                    <LitSentence
+                      key={index}
+                      {...lighting}
+                      {...{ index, sentence }}
+                      onLight={follow}
+                    />
+                  )
+                );
+              })}
+            </View>
+          ))}
+          {children}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Out of the flow, so that a long text does not stretch its parent; wider, for the light's edge.
+  scroller: { position: 'absolute', top: 0, bottom: 0, left: -GAP.small, right: -GAP.small },
+  page: { paddingHorizontal: GAP.small },
+  paragraph: { flexDirection: 'row', flexWrap: 'wrap' },
+  centred: { justifyContent: 'center' },
+});

@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useServices } from '@/services/Services';
+
+import { useSubscription } from '../useSubscription';
+
+/** Calls back whenever the screen is covered or closed, or the app goes to the background. */
+export function useLeaving(onLeave: (cause: 'screen' | 'background') => void) {
+  const navigation = useNavigation();
+  const leaveScreen = useEffectEvent(() => onLeave('screen'));
+
+  useSubscription(useServices().presence.onChange, (state) => {
+    if (state === 'background') onLeave('background');
+  });
+  useEffect(() => navigation.addListener('blur', () => leaveScreen()), [navigation]);
+  useEffect(() => () => leaveScreen(), []);
+}
