@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Choice, Icon, Row, Tappable, Words } from '@/components/ui';
+import { useSetting } from '@/hooks/useStores';
+import { GAP } from '@/theme';
+import type { PacedSet } from '@/types/content';
+
+interface Props {
+  set: PacedSet;
+  chosen: boolean;
+  onChoose(): void;
+}
+
+export function SetOption({ set: { title, aim, suggestedSpm }, chosen, onChoose }: Props) {
+  const [rateSpm, setRateSpm] = useSetting('pacedRateSpm');
+  return (
+    <Row>
+      <Tappable
+        aria-label={`${title}. ${aim}`}
+        aria-pressed={chosen}
+        accessibilityState={{ selected: chosen }}
+        onPress={onChoose}
+        style={styles.option}
+      >
+        <Icon
+          name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
+          tone={chosen ? 'accent' : 'faint'}
+        />
+        <View style={styles.text}>
+          <Words as="strong" tone={chosen ? 'accent' : 'ink'}>
+            {title}
+          </Words>
+          <Words as="small" tone="soft">
+            {aim}
+          </Words>
+        </View>
+      </Tappable>
+      <Choice
+        text={`${suggestedSpm} SPM`}
+        label={`${suggestedSpm} SPM, suggested for ${title}`}
+        chosen={chosen && rateSpm === suggestedSpm}
+        onPress={() => {
+          setRateSpm(suggestedSpm);
+          onChoose();
+        }}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: GAP.medium },
+  text: { flex: 1 },
+});

@@ -1,0 +1,68 @@
+import { BeatStage } from '@/components/paced/BeatStage';
+import { CurrentSentence } from '@/components/paced/CurrentSentence';
+import { PacedControls } from '@/components/paced/PacedControls';
+import { SetPicker } from '@/components/paced/SetPicker';
+import { ElapsedTime } from '@/components/practice/ElapsedTime';
+import { HelpButton } from '@/components/practice/HelpButton';
+import { ToolLayout } from '@/components/practice/ToolLayout';
+import { Canvas, PillButton, RoundButton, Row, TopBar } from '@/components/ui';
+import { usePacedSpeech } from '@/hooks/tools/usePacedSpeech';
+import { useFrame } from '@/hooks/useFrame';
+
+export function PacedScreen() {
+  const paced = usePacedSpeech();
+  const { actionHeight } = useFrame();
+  const { practice, phase, place } = paced;
+  const idle = phase === 'idle';
+  const paused = phase === 'paused';
+
+  return (
+    <Canvas accent="paced" bloom="middle">
+      <TopBar title="Paced speech">
+        <HelpButton tool="paced" />
+      </TopBar>
+      <ToolLayout
+        status={
+          <Row spread>
+            <SetPicker
+              set={paced.set}
+              textSets={paced.textSets}
+              place={place}
+              onChoose={paced.chooseSet}
+            />
+            <ElapsedTime practice={practice} />
+          </Row>
+        }
+        stage={
+          <>
+            <BeatStage
+              place={place}
+              running={phase === 'running'}
+              swell={paced.swell}
+              onRestart={paced.restartSentence}
+              onSkip={paced.skipSentence}
+            />
+            <CurrentSentence script={paced.script} place={place} lit={!idle} />
+          </>
+        }
+        controls={<PacedControls />}
+        actions={
+          <>
+            <RoundButton
+              label={paused ? 'Resume' : 'Pause'}
+              icon={paused ? 'play' : 'pause'}
+              size={actionHeight}
+              disabled={idle}
+              onPress={paused ? practice.run : practice.pause}
+            />
+            <PillButton
+              label={idle ? 'Start' : 'Stop'}
+              icon={idle ? 'play' : 'stop'}
+              onPress={idle ? paced.start : practice.end}
+            />
+          </>
+        }
+      />
+    </Canvas>
+  );
+}
