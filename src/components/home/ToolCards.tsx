@@ -1,0 +1,74 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { TOOLS } from '@/components/practice/tools';
+import { Glow, IconDisc, Row, Tappable, useSurface, Words } from '@/components/ui';
+import { useFrame } from '@/hooks/useFrame';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import type { Tool } from '@/lib/records';
+import { CORNER, GAP, useTone } from '@/theme';
+
+import { Motif } from './Motif';
+
+const SCREENS = { daf: 'Daf', paced: 'Paced', onset: 'OnsetList', read: 'ReadList' } as const;
+const CORNER_LIGHT = { cx: 0, cy: 0, rx: 130, ry: 130 };
+
+function ToolCard({ tool }: { tool: Tool }) {
+  const navigation = useRootNavigation();
+  const { isTablet, isCompact } = useFrame();
+  const { name, icon, gist } = TOOLS[tool];
+  const scale = isTablet ? 1.3 : isCompact ? 0.85 : 1;
+
+  return (
+    <Tappable
+      aria-label={`${name}. ${gist}`}
+      onPress={() => navigation.navigate(SCREENS[tool])}
+      style={[styles.card, useSurface(), { padding: GAP.large * scale * scale }]}
+    >
+      <Glow colour={useTone(tool)} strength={0.2} shape={CORNER_LIGHT} />
+      <Row spread gap={GAP.tight}>
+        <IconDisc name={icon} tone={tool} size={48 * scale} />
+        <Motif tool={tool} width={62 * scale * scale} />
+      </Row>
+      <View style={styles.text}>
+        <Words as="subheading" scale={scale}>
+          {name}
+        </Words>
+        <Words as={isTablet ? 'body' : 'small'} tone="soft">
+          {gist}
+        </Words>
+      </View>
+    </Tappable>
+  );
+}
+
+export function ToolCards() {
+  // Large text needs the whole width for a word.
+  const pair = [styles.cards, useWindowDimensions().fontScale < 1.4 && styles.abreast];
+  return (
+    <View style={styles.cards}>
+      <View style={pair}>
+        <ToolCard tool="daf" />
+        <ToolCard tool="paced" />
+      </View>
+      <View style={pair}>
+        <ToolCard tool="onset" />
+        <ToolCard tool="read" />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { flexGrow: 1, gap: GAP.medium },
+  abreast: { flexDirection: 'row' },
+  card: {
+    flexGrow: 1,
+    flexShrink: 1,
+    width: '100%',
+    justifyContent: 'space-between',
+    gap: GAP.medium,
+    borderRadius: CORNER.large,
+    overflow: 'hidden',
+  },
+  text: { gap: GAP.tight },
+});

@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Quantity, Row, Words } from '@/components/ui';
+import { useLog } from '@/hooks/useStores';
+import { nounFor } from '@/lib/wording';
+import { CORNER, GAP, LETTERING, usePalette } from '@/theme';
+
+interface FigureProps {
+  name: string;
+  value: number | undefined;
+  unit: string;
+  testID?: string;
+}
+
+function Figure({ name, value, unit, testID }: FigureProps) {
+  const { edge } = usePalette();
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${name}: ${value === undefined ? 'not known yet' : `${value} ${unit}`}`}
+      style={styles.figure}
+    >
+      <Words as="caps" tone="soft">
+        {name}
+      </Words>
+      {value === undefined ? (
+        <View style={[styles.placeholder, { backgroundColor: edge }]} />
+      ) : (
+        <Quantity as="figure" value={value} unit={unit} testID={testID} />
+      )}
+    </View>
+  );
+}
+
+/** The streak and today's minutes, or quiet placeholders until the whole log has been read. */
+export function Figures() {
+  const summary = useLog((log) => log.summary);
+  const streak = summary?.streakDays;
+  return (
+    <Row gap={GAP.page + GAP.tight}>
+      <Figure
+        name="Streak"
+        value={streak}
+        unit={nounFor(streak ?? 0, 'day')}
+        testID="streak-value"
+      />
+      <View style={[styles.divider, { backgroundColor: usePalette().edge }]} />
+      <Figure name="Today" value={summary?.todayMinutes} unit="min" />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flexShrink: 1 },
+  divider: { width: 1, height: 52 },
+  placeholder: {
+    width: 68,
+    height: LETTERING.figure.lineHeight - 2 * GAP.medium,
+    marginVertical: GAP.medium,
+    borderRadius: CORNER.small,
+  },
+});

@@ -1,0 +1,31 @@
+import { format } from 'date-fns';
+
+import { OUTPUTS } from '@/components/audio/outputs';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useProfiles } from '@/hooks/useStores';
+import type { CalibrationProfile } from '@/lib/records';
+import { signed } from '@/lib/wording';
+
+import { LinkRow } from './LinkRow';
+
+function stateOf(profile?: CalibrationProfile) {
+  if (!profile) return 'not calibrated';
+  const { measuredLatencyMs, userOffsetMs, updatedAt } = profile;
+  return `${measuredLatencyMs} ms, offset ${signed(userOffsetMs)} · ${format(updatedAt, 'd MMM yyyy')}`;
+}
+
+export function CalibrationRow() {
+  const navigation = useRootNavigation();
+  const profiles = useProfiles();
+  const states = (['wired', 'usb'] as const).map(
+    (kind) => `${OUTPUTS[kind].name}: ${stateOf(profiles[kind])}`,
+  );
+  return (
+    <LinkRow
+      icon="options-outline"
+      title="Calibration"
+      detail={states.join('\n')}
+      onPress={() => navigation.navigate('Calibration')}
+    />
+  );
+}

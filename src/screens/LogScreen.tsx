@@ -1,0 +1,47 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { StorageWarnings } from '@/components/app/StorageWarnings';
+import { ClearAll } from '@/components/log/ClearAll';
+import { EntryList } from '@/components/log/EntryList';
+import { Figures } from '@/components/log/Figures';
+import { WeekChart } from '@/components/log/WeekChart';
+import { Canvas, LargeTitle, Row, usePagePadding } from '@/components/ui';
+import { useFrame } from '@/hooks/useFrame';
+import { GAP } from '@/theme';
+
+export function LogScreen() {
+  const { isWide } = useFrame();
+  const padding = usePagePadding();
+  const overview = (
+    <View style={styles.overview}>
+      <Row spread>
+        <LargeTitle title="Log" />
+        <ClearAll />
+      </Row>
+      <StorageWarnings />
+      <Figures />
+      <WeekChart />
+    </View>
+  );
+
+  return (
+    <Canvas bottomless>
+      <View style={styles.panes}>
+        {isWide && (
+          <ScrollView style={styles.pane} contentContainerStyle={padding} tabIndex={0}>
+            {overview}
+          </ScrollView>
+        )}
+        <View style={styles.pane}>
+          <EntryList header={isWide ? undefined : overview} />
+        </View>
+      </View>
+    </Canvas>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  pane: { flex: 1 },
+  overview: { gap: GAP.large },
+});

@@ -1,0 +1,5 @@
+import { Missing } from '@/components/app/Missing';
+
+export function NotFoundScreen() {
+  return <Missing what="page" />;
+}

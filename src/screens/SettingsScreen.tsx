@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+
+import { StorageWarnings } from '@/components/app/StorageWarnings';
+import { VibrationSwitch } from '@/components/paced/VibrationSwitch';
+import { CalibrationRow } from '@/components/settings/CalibrationRow';
+import { GuideRow } from '@/components/settings/GuideRow';
+import { LinkRow } from '@/components/settings/LinkRow';
+import { MinimumLength } from '@/components/settings/MinimumLength';
+import { PurchaseRows } from '@/components/settings/PurchaseRows';
+import { Canvas, Columns, GroupLabel, LargeTitle, Row, ScrollPage } from '@/components/ui';
+import { BACKUP_GUIDE, DISCLAIMER_GUIDE } from '@/content/guides';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { GAP } from '@/theme';
+
+export function SettingsScreen() {
+  const navigation = useRootNavigation();
+  return (
+    <Canvas bottomless>
+      <ScrollPage>
+        <View style={styles.heading}>
+          <LargeTitle title="Settings" />
+          <StorageWarnings />
+        </View>
+        <Columns>
+          <>
+            <GroupLabel>Practice</GroupLabel>
+            <CalibrationRow />
+            <MinimumLength />
+            <Row style={styles.switch}>
+              <VibrationSwitch />
+            </Row>
+          </>
+          <>
+            <GroupLabel>Purchase</GroupLabel>
+            <PurchaseRows />
+            <GroupLabel>Good to know</GroupLabel>
+            <GuideRow
+              icon="cloud-outline"
+              title="Backup"
+              detail="What comes back on a new device"
+              guide={BACKUP_GUIDE}
+            />
+            <GuideRow
+              icon="medkit-outline"
+              title="Disclaimer"
+              detail="Not a medical device"
+              guide={DISCLAIMER_GUIDE}
+            />
+            <LinkRow
+              icon="information-circle-outline"
+              title="About"
+              detail="Version, privacy and licences"
+              onPress={() => navigation.navigate('About')}
+            />
+          </>
+        </Columns>
+      </ScrollPage>
+    </Canvas>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: GAP.large },
+  switch: { paddingTop: GAP.small },
+});
