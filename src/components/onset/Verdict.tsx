@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, Words } from '@/components/ui';
+import { verdictWords } from '@/lib/wording';
+import { GAP } from '@/theme';
+import type { OnsetOutcome } from '@/types/onset';
+
+const LOOKS = {
+  gentle: { icon: 'checkmark-circle', tone: 'onset', advice: 'Your voice eased in.' },
+  sudden: { icon: 'trending-up', tone: 'warning', advice: 'Let a little more air out first.' },
+  quiet: { icon: 'mic', tone: undefined, advice: 'Move closer to the microphone.' },
+  noisy: { icon: 'mic', tone: undefined, advice: 'Find a quieter place if you can.' },
+} as const;
+
+interface Props {
+  listening: boolean;
+  outcome: OnsetOutcome | null;
+  counts: { gentle: number; sudden: number };
+}
+
+export function Verdict({ listening, outcome, counts }: Props) {
+  const waiting = listening
+    ? ({ icon: 'ear', text: 'Listening', advice: 'Begin whenever you are ready.' } as const)
+    : ({ icon: 'mic-off', text: 'Not listening', advice: ' ' } as const);
+  const { advice, ...badge } =
+    listening && outcome
+      ? { ...LOOKS[outcome.verdict], text: verdictWords(outcome), testID: 'onset-verdict' }
+      : waiting;
+
+  return (
+    <View style={styles.verdict}>
+      <Badge large {...badge} />
+      <Words as="small" tone="soft" centred>
+        {advice}
+      </Words>
+      <Words as="smallStrong" centred>
+        {counts.gentle} gentle · {counts.sudden} too sudden
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  verdict: { alignItems: 'center', gap: GAP.small },
+});

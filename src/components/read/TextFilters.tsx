@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Choice, Row } from '@/components/ui';
+import { TOPIC_NAMES } from '@/content/catalogue';
+import { useFrame } from '@/hooks/useFrame';
+import type { TextFilter } from '@/lib/texts';
+import { GAP } from '@/theme';
+
+const LEVELS = [1, 2, 3] as const;
+const TOPICS = ['everyday', 'phone', 'work', 'story'] as const;
+
+interface Props {
+  filter: TextFilter;
+  onChange(filter: TextFilter): void;
+}
+
+/** Tapping a chosen chip lets go of it. */
+export function TextFilters({ filter, onChange }: Props) {
+  const { isWide } = useFrame();
+  return (
+    <View style={[styles.filters, isWide && styles.oneLine]}>
+      <Row gap={GAP.small} style={styles.chips}>
+        {LEVELS.map((level) => (
+          <Choice
+            key={level}
+            fit="fill"
+            text={`Level ${level}`}
+            chosen={filter.level === level}
+            onPress={() => onChange({ ...filter, level: filter.level === level ? null : level })}
+          />
+        ))}
+      </Row>
+      <Row gap={GAP.small} style={styles.chips}>
+        {TOPICS.map((topic) => (
+          <Choice
+            key={topic}
+            fit="fill"
+            text={TOPIC_NAMES[topic]}
+            chosen={filter.topic === topic}
+            onPress={() => onChange({ ...filter, topic: filter.topic === topic ? null : topic })}
+          />
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: GAP.small, columnGap: GAP.wide },
+  oneLine: { flexDirection: 'row' },
+  chips: { flexGrow: 1, flexShrink: 1, flexWrap: 'wrap' },
+});

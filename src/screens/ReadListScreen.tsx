@@ -1,0 +1,47 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { HelpButton } from '@/components/practice/HelpButton';
+import { TextFilters } from '@/components/read/TextFilters';
+import { TextRow } from '@/components/read/TextRow';
+import { Canvas, GroupLabel, TopBar, usePagePadding } from '@/components/ui';
+import { TEXTS } from '@/content/catalogue';
+import { useFrame } from '@/hooks/useFrame';
+import { filterTexts, type TextFilter } from '@/lib/texts';
+import { counted } from '@/lib/wording';
+
+export function ReadListScreen() {
+  const [filter, setFilter] = useState<TextFilter>({ level: null, topic: null });
+  const { isWide } = useFrame();
+  const { paddingHorizontal, paddingBottom } = usePagePadding();
+  const texts = filterTexts(TEXTS, filter);
+  // Half on the list and half on each cell, which also parts the columns.
+  const halfGutter = { paddingHorizontal: paddingHorizontal / 2 };
+
+  return (
+    <Canvas accent="read" bottomless>
+      <TopBar title="Read aloud">
+        <HelpButton tool="read" />
+      </TopBar>
+      <FlashList
+        data={texts}
+        numColumns={isWide ? 2 : 1}
+        keyExtractor={(text) => text.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ ...halfGutter, paddingBottom }}
+        ListHeaderComponent={
+          <View style={halfGutter}>
+            <TextFilters filter={filter} onChange={setFilter} />
+            <GroupLabel>{counted(texts.length, 'text')}</GroupLabel>
+          </View>
+        }
+        renderItem={({ item }) => (
+          <View style={halfGutter}>
+            <TextRow text={item} />
+          </View>
+        )}
+      />
+    </Canvas>
+  );
+}
