@@ -1,0 +1,27 @@
+import { openBrowserStream, openMicrophone, release } from '../audio/browser';
+import type { Hardware } from '../audio/engine';
+import type { Phone } from '../phone';
+import { askAboutHeadphones } from './headphoneDialog';
+
+export async function hasMicrophone() {
+  const devices = await navigator.mediaDevices?.enumerateDevices();
+  return devices?.some(({ kind }) => kind === 'audioinput') ?? false;
+}
+
+export function browserHardware(phone: Phone, routeIsKnown: boolean): Hardware {
+  let confirmed = routeIsKnown;
+  return {
+    openStream: openBrowserStream,
+    askPermission: () =>
+      openMicrophone()
+        .then(release)
+        .then(
+          () => true,
+          () => false,
+        ),
+    async confirmRoute() {
+      confirmed ||= await askAboutHeadphones();
+      if (!confirmed) phone.setState({ route: 'speaker' });
+    },
+  };
+}

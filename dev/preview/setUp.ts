@@ -1,0 +1,45 @@
+import type { OutputKind } from '@/types/audio';
+
+import { createPhone } from '../phone';
+import { sampleLog } from '../sampleLog';
+import { logIsEmpty, seedLog, seedUnlock } from '../seed';
+import { createStandIns } from '../standIns';
+import { browserHardware, hasMicrophone } from './browserHardware';
+import { rememberInstall } from './install';
+import { takeQuery } from './query';
+
+/** Builds the stand-ins that the address asks for. */
+export async function setUpPreview() {
+  const query = takeQuery();
+  const realAudio = query.audio ? query.audio === 'browser' : await hasMicrophone();
+  const phone = createPhone({
+    permission: query.mic ?? 'undetermined',
+    ...(query.route && { route: query.route }),
+    ...(query.store && { storeScript: query.store }),
+    ...(query.latency !== undefined && { latencyMs: query.latency }),
+  });
+  rememberInstall(phone);
+  document.addEventListener('visibilitychange', () =>
+    phone.setState({ presence: document.hidden ? 'background' : 'active' }),
+  );
+
+  const routeIsKnown = Boolean(query.audio && query.route);
+  const services = createStandIns(
+    phone,
+    realAudio ? browserHardware(phone, routeIsKnown) : undefined,
+  );
+  if (query.log && (await logIsEmpty())) await seedLog(sampleLog(query.log, new Date()));
+  if (query.unlocked === '1') await seedUnlock(services.installMarker);
+
+  Object.assign(window, {
+    standIns: {
+      setRoute: (route: OutputKind) => phone.setState({ route }),
+      widget: () => phone.getState().widget,
+      vibrations: () => phone.getState().vibrations,
+      say: phone.say,
+    },
+  });
+  return { phone, services, realAudio, showPanel: query.panel !== '0' };
+}
+
+export type Preview = Awaited<ReturnType<typeof setUpPreview>>;

@@ -1,0 +1,81 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+
+import { Icon, Tappable, Words } from '@/components/ui';
+import { CORNER, GAP, SPRING, TAB_BAR_HEIGHT, tint, usePalette } from '@/theme';
+
+const TABS = [
+  { name: 'Home', icon: 'home' },
+  { name: 'Log', icon: 'stats-chart' },
+  { name: 'Settings', icon: 'settings' },
+] as const;
+
+const TAB_SHARE = 100 / TABS.length;
+
+export function FloatingTabs({ state: { index }, navigation, insets }: BottomTabBarProps) {
+  const { isDark, raised, edge, shade, daf } = usePalette();
+  const slide = useAnimatedStyle(() => ({
+    left: withSpring(`${index * TAB_SHARE}%` as const, SPRING),
+  }));
+
+  return (
+    <View style={[styles.lane, { bottom: Math.max(GAP.large, insets.bottom + GAP.tight) }]}>
+      <View style={[styles.bar, { borderColor: edge, boxShadow: `0 8px 28px ${shade}` }]}>
+        <BlurView intensity={40} tint={isDark ? 'dark' : 'light'} style={styles.ground} />
+        {/* Nearly opaque, since Android may give no blur. */}
+        <View style={[styles.ground, { backgroundColor: tint(raised, 0.9) }]} />
+        <View role="tablist" style={styles.tabs}>
+          <Animated.View style={[styles.marker, { backgroundColor: tint(daf, 0.15) }, slide]} />
+          {TABS.map(({ name, icon }, position) => {
+            const selected = position === index;
+            const tone = selected ? 'daf' : 'soft';
+            return (
+              <Tappable
+                key={name}
+                role="tab"
+                aria-label={name}
+                aria-selected={selected}
+                onPress={() => navigation.navigate(name)}
+                style={styles.tab}
+              >
+                <Icon name={selected ? icon : `${icon}-outline`} tone={tone} />
+                <Words as="smallStrong" tone={tone} maxFontSizeMultiplier={1.3}>
+                  {name}
+                </Words>
+              </Tappable>
+            );
+          })}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lane: {
+    position: 'absolute',
+    left: 24,
+    right: 24,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    width: '100%',
+    maxWidth: 400,
+    height: TAB_BAR_HEIGHT,
+    borderRadius: CORNER.pill,
+    borderWidth: 1,
+  },
+  ground: { position: 'absolute', inset: 0, borderRadius: TAB_BAR_HEIGHT / 2, overflow: 'hidden' },
+  tabs: { flex: 1, flexDirection: 'row', margin: 6 },
+  marker: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: `${TAB_SHARE}%`,
+    borderRadius: CORNER.pill,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});
