@@ -12,16 +12,19 @@ const CLEAR_OVER_FLOOR = powerOfDb(18);
 /** Over a floor this high, a voice that does not stand out is the room's fault. */
 const NOISY_ROOM = powerOfDb(-55);
 /** So far into clipping that the rise cannot be restored. */
-const OVERLOAD = powerOfDb(20);
+const OVERLOAD = powerOfDb(12);
+/** This long after a rise, a dropout can no longer have hidden its top. */
+const LEVELLED_OFF_FRAMES = framesIn(150);
 
-export type Finding =
+type Finding =
   | { kind: 'attempt'; outcome: OnsetOutcome; peakPower: number }
   /** A voice that cannot be judged. */
   | { kind: 'unclear voice'; outcome: OnsetOutcome }
   /** No pitch: it was a person if it ends, and the room if it stays. */
   | { kind: 'breath or noise'; outcome: OnsetOutcome }
   /** The microphone missed part of it. */
-  | { kind: 'broken voice' };
+  | { kind: 'broken voice' }
+  | { kind: 'overload' };
 
 /** Opens a 400 ms span on each sound above the floor, and says what the span held. */
 export class AttemptFinder {
@@ -53,9 +56,25 @@ export class AttemptFinder {
   advance(floor: number): Finding | null {
     const spanStart = (this.spanStart ??= this.openSpan(floor));
     if (spanStart === null || this.latestFrame < spanStart + SPAN_FRAMES) return null;
+    return this.measure(spanStart);
+  }
 
+  private measure(spanStart: number): Finding | null {
     const peak = findPeak(this.envelope, spanStart);
+    if (peak.amplitude ** 2 > OVERLOAD) {
+      this.skip();
+      return { kind: 'overload' };
+    }
+
     const rise = findRise(this.envelope, spanStart, peak);
+    const cut = rise && this.cutIn(spanStart, peak, rise);
+    if (cut !== null) {
+      this.closeSpan(spanStart + SPAN_FRAMES);
+      this.earliestRise = cut + ENVELOPE_LAG_FRAMES;
+      const wasSpeech = !this.levelFault(peak.amplitude ** 2) && this.isVoiced(spanStart);
+      return wasSpeech ? { kind: 'broken voice' } : null;
+    }
+
     if (rise && Math.floor(rise.start) > spanStart) {
       // What opened the span was only a lead-in, so the 400 ms start again at the rise.
       this.spanStart = Math.floor(rise.start);
@@ -65,8 +84,10 @@ export class AttemptFinder {
     const shortest = framesIn(this.settings.shortestSoundMs);
     const body = findBody(this.envelope, peak, shortest);
     if (body.length < shortest) {
-      const hasEnded = body.last < this.latestFrame;
-      if (hasEnded) this.closeSpan(body.last);
+      const mayGoOn = body.last === this.latestFrame;
+      if (mayGoOn) return null;
+      this.closeSpan(body.last);
+      this.earliestRise = Math.max(this.earliestRise, peak.frame);
       return null;
     }
 
@@ -75,14 +96,8 @@ export class AttemptFinder {
     return rise.start < this.earliestRise ? null : this.assess(spanStart, peak, rise);
   }
 
-  private assess(spanStart: number, peak: Peak, rise: Rise): Finding | null {
+  private assess(spanStart: number, peak: Peak, rise: Rise): Finding {
     const isVoiced = this.isVoiced(spanStart);
-    const cut = findCut(this.heard.dropoutEdges, peak, rise);
-    if (cut !== null) {
-      this.earliestRise = cut + ENVELOPE_LAG_FRAMES;
-      return isVoiced ? { kind: 'broken voice' } : null;
-    }
-
     const peakPower = peak.amplitude ** 2;
     const fault = this.levelFault(peakPower);
     // This may be an "h": a later span can still judge the same rise once the voice joins it.
@@ -97,8 +112,13 @@ export class AttemptFinder {
     return { kind: 'attempt', outcome, peakPower };
   }
 
+  private cutIn(spanStart: number, peak: Peak, rise: Rise): number | null {
+    const soundStart = Math.min(spanStart, rise.start) - ENVELOPE_LAG_FRAMES;
+    const from = Math.max(soundStart, this.earliestRise);
+    return findCut(this.heard.dropoutEdges, peak, from, rise.end + LEVELLED_OFF_FRAMES);
+  }
+
   private levelFault(peakPower: number): 'quiet' | 'noisy' | null {
-    if (peakPower > OVERLOAD) return 'noisy';
     if (peakPower < this.floor * CLEAR_OVER_FLOOR) {
       return this.floor > NOISY_ROOM ? 'noisy' : 'quiet';
     }

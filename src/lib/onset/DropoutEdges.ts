@@ -1,3 +1,5 @@
+import { LOWEST_POWER } from './units';
+
 const SHORTEST_DROPOUT_MS = 5;
 const EDGE_MS = 1;
 
@@ -28,14 +30,15 @@ export class DropoutEdges {
     }
     this.zerosInRow = 0;
     this.recentPower += (sample * sample - this.recentPower) / this.edgeLength;
-    if (++this.samplesSinceDropout === this.edgeLength) this.noteEdge();
+    // Twice as long on the way back, which may fall in the lull between two pulses of a voice.
+    if (++this.samplesSinceDropout <= 2 * this.edgeLength) this.noteEdge();
   }
 
   /** The power of the loudest edge since the last call, or 0 if there was none. */
   take(): number {
     const power = this.loudestEdge;
     this.loudestEdge = 0;
-    return power;
+    return power < LOWEST_POWER ? 0 : power;
   }
 
   private noteEdge(): void {

@@ -1,7 +1,6 @@
 import { History } from './History';
-import { framesIn, powerOfDb } from './units';
+import { framesIn, LOWEST_POWER, powerOfDb } from './units';
 
-const LOWEST_FLOOR = powerOfDb(-80);
 const STRETCH_FRAMES = framesIn(200);
 const STEP_FRAMES = framesIn(50);
 const MEMORY_FRAMES = framesIn(5000);
@@ -27,15 +26,11 @@ export class NoiseFloor {
 
     const slot = (heard / STEP_FRAMES) % this.stretches.length;
     this.stretches[slot] = this.frames.mean(heard - STRETCH_FRAMES, heard);
-    this.power = Math.max(LOWEST_FLOOR, Math.min(...this.stretches));
+    this.power = Math.max(LOWEST_POWER, Math.min(...this.stretches));
   }
 
-  /**
-   * The zeros of a dropout say nothing about the room, so it is learnt afresh, and the present
-   * value stands until then. Zeros beside next to nothing are only a very quiet room.
-   */
-  noteDropout(edgePower: number): void {
-    if (edgePower < LOWEST_FLOOR) return;
+  /** Learns the room afresh. The present value stands until it has. */
+  relearn(): void {
     this.frames = new History(STRETCH_FRAMES);
     this.stretches.fill(Infinity);
   }

@@ -36,7 +36,8 @@ export class OnsetDetector {
     const levels: number[] = [];
     const outcomes: OnsetOutcome[] = [];
     this.heard.push(samples, (power, dropoutEdge) => {
-      this.floor.noteDropout(dropoutEdge);
+      // The zeros of a dropout say nothing about the room.
+      if (dropoutEdge > 0) this.floor.relearn();
       if (!this.isHeldOff || !this.floor.isKnown) this.floor.add(power);
       const outcome = this.listen(power);
       if (outcome) outcomes.push(outcome);
@@ -75,6 +76,9 @@ export class OnsetDetector {
       case 'broken voice':
         this.gate.shutUntilPause();
         return null;
+      case 'overload':
+        this.gate.shutUntilPause();
+        return { verdict: 'noisy' };
       case 'unclear voice':
         this.doubtful.holdBriefly(finding.outcome);
         break;

@@ -7,9 +7,10 @@ const PITCH_RATE = 4000;
 const LOWEST_PITCH_HZ = 60;
 const HIGHEST_PITCH_HZ = 500;
 const LEAST_CORRELATION = 0.6;
-const COMPARED_MS = 40;
+const COMPARED_MS = 30;
 const STEP_MS = 10;
-const LEAST_VOICED_MS = 50;
+/** About 60 ms. A rumble seems pitched now and then, but seldom for so long without a break. */
+const PITCHED_STEPS_IN_ROW = 4;
 const MEMORY_MS = 1000;
 
 /** Keeps the last second of sound, to tell on request whether part of it had a pitch. */
@@ -38,10 +39,10 @@ export class Voicing {
     const sampleAt = (frame: number) => this.samplesIn((frame - ENVELOPE_LAG_FRAMES) * FRAME_MS);
     const sound = this.samples.slice(sampleAt(fromFrame), sampleAt(toFrame));
     const needed = this.samplesIn(COMPARED_MS + 1000 / LOWEST_PITCH_HZ);
-    let voicedMs = 0;
+    let inRow = 0;
     for (let start = 0; start + needed <= sound.length; start += this.samplesIn(STEP_MS)) {
-      voicedMs = this.hasPitch(sound.subarray(start, start + needed)) ? voicedMs + STEP_MS : 0;
-      if (voicedMs >= LEAST_VOICED_MS) return true;
+      inRow = this.hasPitch(sound.subarray(start, start + needed)) ? inRow + 1 : 0;
+      if (inRow === PITCHED_STEPS_IN_ROW) return true;
     }
     return false;
   }

@@ -1,5 +1,4 @@
 import type { History } from './History';
-import { ENVELOPE_LAG_FRAMES } from './PowerEnvelope';
 import { type Envelope, type Peak, type Rise, RISE_START_SHARE } from './rise';
 import { framesIn, powerOfDb } from './units';
 
@@ -30,9 +29,14 @@ export function isSwitchedOn(power: History, rise: Rise): boolean {
 }
 
 /** The last frame in which a dropout cut into the sound, or null if it was heard whole. */
-export function findCut(dropoutEdges: History, peak: Peak, rise: Rise): number | null {
+export function findCut(
+  dropoutEdges: History,
+  peak: Peak,
+  from: number,
+  to: number,
+): number | null {
   const loudEdge = (RISE_START_SHARE * peak.amplitude) ** 2;
-  for (let frame = dropoutEdges.length - 1; frame >= rise.start - ENVELOPE_LAG_FRAMES; frame--) {
+  for (let frame = Math.ceil(to); frame >= from; frame--) {
     if (dropoutEdges.at(frame) > loudEdge) return frame;
   }
   return null;
