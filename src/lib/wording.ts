@@ -29,6 +29,7 @@ export function signed(value: number): string {
 }
 
 export function verdictWords(outcome: OnsetOutcome): string {
+  if (outcome.verdict === 'loud') return 'Too loud to measure';
   if (!('riseMs' in outcome)) return 'Speak a little louder';
   return `${outcome.verdict === 'gentle' ? 'Gentle' : 'Too sudden'} · ${outcome.riseMs} ms`;
 }

@@ -11,5 +11,5 @@ export interface JudgedAttempt {
   riseEnd: number;
 }
 
-/** `quiet` and `noisy` are not counted: the voice was too faint, or the room too loud. */
-export type OnsetOutcome = JudgedAttempt | { verdict: 'quiet' | 'noisy' };
+/** The rest are not counted: a faint voice, a noisy room, or an overloaded microphone. */
+export type OnsetOutcome = JudgedAttempt | { verdict: 'quiet' | 'noisy' | 'loud' };

@@ -194,7 +194,7 @@ describe.each(BOTH_KINDS)('no false verdict in the %s stage', (stage) => {
   });
 
   test('from clipping too heavy to see through', () => {
-    expect(verdicts(clip(inRoom(2200, gentle(400, { db: 20 }))), stage)).toEqual(['noisy']);
+    expect(verdicts(clip(inRoom(2200, gentle(400, { db: 20 }))), stage)).toEqual(['loud']);
   });
 
   test.each([0, NaN, Infinity])('from a run of %d, and a voice is heard after it', (value) => {

@@ -10,6 +10,7 @@ const LOOKS = {
   sudden: { icon: 'trending-up', tone: 'warning', advice: 'Let a little more air out first.' },
   quiet: { icon: 'mic', tone: undefined, advice: 'Move closer to the microphone.' },
   noisy: { icon: 'mic', tone: undefined, advice: 'Find a quieter place if you can.' },
+  loud: { icon: 'mic', tone: undefined, advice: 'Move away from the microphone.' },
 } as const;
 
 interface Props {

@@ -78,7 +78,7 @@ export class OnsetDetector {
         return null;
       case 'overload':
         this.gate.shutUntilPause();
-        return { verdict: 'noisy' };
+        return { verdict: 'loud' };
       case 'unclear voice':
         this.doubtful.holdBriefly(finding.outcome);
         break;
