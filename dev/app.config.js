@@ -9,5 +9,5 @@ module.exports = {
   userInterfaceStyle,
   experiments,
   platforms: ['web'],
-  web: { favicon: '../assets/favicon.png', lang: 'en-GB' },
+  web: { favicon: require.resolve('../assets/favicon.png'), lang: 'en-GB' },
 };

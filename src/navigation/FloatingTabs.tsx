@@ -3,7 +3,7 @@ import { BlurView } from 'expo-blur';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
-import { Icon, Tappable, Words } from '@/components/ui';
+import { BottomFade, Icon, Tappable, Words } from '@/components/ui';
 import { CORNER, GAP, SPRING, TAB_BAR_HEIGHT, tint, usePalette } from '@/theme';
 
 const TABS = [
@@ -19,9 +19,11 @@ export function FloatingTabs({ state: { index }, navigation, insets }: BottomTab
   const slide = useAnimatedStyle(() => ({
     left: withSpring(`${index * TAB_SHARE}%` as const, SPRING),
   }));
+  const clearance = Math.max(GAP.large, insets.bottom + GAP.tight);
 
   return (
-    <View style={[styles.lane, { bottom: Math.max(GAP.large, insets.bottom + GAP.tight) }]}>
+    <View style={[styles.lane, { paddingBottom: clearance }]}>
+      <BottomFade height={clearance + TAB_BAR_HEIGHT + GAP.small} />
       <View style={[styles.bar, { borderColor: edge, boxShadow: `0 8px 28px ${shade}` }]}>
         <BlurView intensity={40} tint={isDark ? 'dark' : 'light'} style={styles.ground} />
         {/* Nearly opaque, since Android may give no blur. */}
@@ -56,8 +58,10 @@ export function FloatingTabs({ state: { index }, navigation, insets }: BottomTab
 const styles = StyleSheet.create({
   lane: {
     position: 'absolute',
-    left: 24,
-    right: 24,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: 24,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

@@ -27,16 +27,18 @@ export function HomeScreen() {
             <View style={[{ gap }, isTablet && !isLandscape && styles.figuresBesideChart]}>
               <Figures />
               {isTablet && (
-                <View style={styles.page}>
+                <View style={!isLandscape && styles.beside}>
                   <WeekChart />
                 </View>
               )}
             </View>
           </View>
           <View style={[styles.tools, isLandscape && styles.beside]}>
-            <Words as="caps" tone="soft" role="heading" aria-level={2}>
-              Practise
-            </Words>
+            {!isCompact && (
+              <Words as="caps" tone="soft" role="heading" aria-level={2}>
+                Practise
+              </Words>
+            )}
             <ToolCards />
             <Words as="small" tone="faint" centred style={styles.note}>
               {NOT_MEDICAL}

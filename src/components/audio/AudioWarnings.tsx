@@ -17,7 +17,7 @@ const WARNINGS: Record<AudioProblem, BannerText> = {
   other: { icon: OUTPUTS.other.icon, title: 'This output may add delay', detail: PLUG_IN },
   denied: {
     icon: 'mic-off',
-    title: 'The microphone is switched off',
+    title: 'Microphone access is off',
     detail: 'Andante needs it to hear you. Your voice is never recorded.',
   },
   taken: {

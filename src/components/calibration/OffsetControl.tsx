@@ -1,8 +1,9 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Quantity, Row, Stepper, Words } from '@/components/ui';
+import { Quantity, Row, Stepper, useSurface, Words } from '@/components/ui';
 import { OFFSET_MS } from '@/lib/ranges';
 import { signed } from '@/lib/wording';
+import { CORNER, GAP } from '@/theme';
 
 interface Props {
   offsetMs: number;
@@ -11,7 +12,7 @@ interface Props {
 
 export function OffsetControl({ offsetMs, onChange }: Props) {
   return (
-    <View>
+    <View style={[styles.pane, useSurface('accent')]}>
       <Stepper
         name="offset"
         unit="milliseconds"
@@ -23,12 +24,21 @@ export function OffsetControl({ offsetMs, onChange }: Props) {
       </Stepper>
       <Row spread>
         <Words as="small" tone="soft">
-          − Echo later
+          Echo later
         </Words>
         <Words as="small" tone="soft">
-          + Echo sooner
+          Echo sooner
         </Words>
       </Row>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  pane: {
+    gap: GAP.hair,
+    paddingVertical: GAP.small,
+    paddingHorizontal: GAP.medium,
+    borderRadius: CORNER.medium,
+  },
+});

@@ -72,7 +72,7 @@ export function instructionsFor(
     }
     case 'measured':
       return {
-        stage: `Step 1 of 2 · Your device takes ${step.latencyMs} ms`,
+        stage: `Your device’s own delay: ${step.latencyMs} ms`,
         icon: 'headset',
         title: 'Turn the volume down, then put the headphones in',
         detail: 'Nothing plays until you continue. Then you will hear your own voice.',

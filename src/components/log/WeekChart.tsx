@@ -60,7 +60,7 @@ function DayBar({ day, height, isToday }: { day: DayTotal; height: number; isTod
 export function WeekChart() {
   const week = useLog((log) => log.summary?.week) ?? [];
   const { isTablet, isCompact } = useFrame();
-  const tallest = isTablet ? 150 : isCompact ? 64 : 104;
+  const tallest = isTablet ? 180 : isCompact ? 64 : 104;
   const top = Math.max(LEAST_TOP_MINUTES, ...week.map(({ minutes }) => minutes));
 
   return (

@@ -31,5 +31,5 @@ export function BeatStage({ place, running, swell, onRestart, onSkip }: Props) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 3, alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
+  stage: { flexGrow: 8, alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
 });

@@ -2,6 +2,7 @@ import { type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { BottomFade } from '@/components/ui';
 import type { Script } from '@/lib/pace/script';
 import { GAP, LETTERING } from '@/theme';
 
@@ -53,7 +54,10 @@ export function LitText({ script, paragraphs, centred, style, children, ...light
         <View
           ref={page}
           collapsable={false}
-          style={[styles.page, { gap: em * (centred ? 0.3 : 0.8) }]}
+          style={[
+            styles.page,
+            centred ? { gap: em * 0.3 } : { gap: em * 0.8, paddingBottom: GAP.wide },
+          ]}
         >
           {paragraphs.map((sentences) => (
             <View
@@ -78,6 +82,7 @@ export function LitText({ script, paragraphs, centred, style, children, ...light
           {children}
         </View>
       </ScrollView>
+      {!centred && <BottomFade height={GAP.wide} />}
     </View>
   );
 }

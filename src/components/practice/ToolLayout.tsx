@@ -3,42 +3,48 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/ui';
 import { useFrame } from '@/hooks/useFrame';
-import { GAP } from '@/theme';
+import { COLUMN_WIDTH, GAP, usePalette } from '@/theme';
+
+/** On a tablet the parts of a tool stay this close together, however tall the screen. */
+const GATHERED_HEIGHT = 620;
 
 interface Props {
-  /** State and warnings, above the stage. */
+  /** State and warnings. */
   status?: ReactNode;
   /** Takes the room that is left. */
   stage: ReactNode;
   controls: ReactNode;
   /** Always in view, at the bottom. */
   actions: ReactNode;
-  /** For a stage that needs the whole width of an upright tablet. */
-  broadStage?: boolean;
+  /** For a stage that can use a tablet's whole height, and its whole width when upright. */
+  largeStage?: boolean;
 }
 
-export function ToolLayout({ status, stage, controls, actions, broadStage }: Props) {
+export function ToolLayout({ status, stage, controls, actions, largeStage }: Props) {
   const { isWide, isLandscape, isTablet, isCompact, gutter } = useFrame();
-  const gap = isCompact ? GAP.tight : GAP.medium;
-  const footer = <Row style={{ paddingVertical: isCompact ? GAP.small : GAP.page }}>{actions}</Row>;
+  const { edge } = usePalette();
+  const gap = isCompact ? GAP.tight : isTablet ? GAP.page : GAP.medium;
+  const scrolling = {
+    tabIndex: 0,
+    alwaysBounceVertical: false,
+    contentContainerStyle: { flexGrow: 1, paddingHorizontal: gutter, gap },
+  } as const;
+  const footer = (
+    <View style={{ paddingHorizontal: gutter, paddingVertical: isCompact ? GAP.small : GAP.page }}>
+      <Row style={styles.column}>{actions}</Row>
+    </View>
+  );
 
-  if (broadStage ? isLandscape : isWide) {
+  if (largeStage ? isLandscape : isWide) {
     return (
       <View style={styles.sideBySide}>
-        <ScrollView
-          style={styles.stage}
-          contentContainerStyle={[styles.grow, { padding: gutter, paddingTop: 0, gap }]}
-        >
-          {stage}
-        </ScrollView>
-        <View style={[styles.panel, { marginRight: gutter }]}>
-          <ScrollView
-            tabIndex={0}
-            style={styles.hug}
-            contentContainerStyle={{ gap: isTablet ? GAP.page : gap, paddingBottom: gap }}
-          >
+        <View style={[styles.stage, !largeStage && styles.gathered]}>
+          <ScrollView {...scrolling}>{stage}</ScrollView>
+        </View>
+        <View style={[styles.panel, styles.gathered, { borderColor: edge }]}>
+          <ScrollView {...scrolling}>
             {status}
-            {controls}
+            <View style={[styles.middle, { gap }]}>{controls}</View>
           </ScrollView>
           {footer}
         </View>
@@ -48,24 +54,21 @@ export function ToolLayout({ status, stage, controls, actions, broadStage }: Pro
 
   return (
     <>
-      <ScrollView
-        tabIndex={0}
-        alwaysBounceVertical={false}
-        contentContainerStyle={[styles.grow, { paddingHorizontal: gutter, gap }]}
-      >
+      <ScrollView {...scrolling}>
         {status}
         {stage}
-        {controls}
+        <View style={[styles.column, { gap }]}>{controls}</View>
       </ScrollView>
-      <View style={{ paddingHorizontal: gutter }}>{footer}</View>
+      {footer}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
-  hug: { flexGrow: 0 },
-  sideBySide: { flex: 1, flexDirection: 'row' },
-  stage: { flex: 1 },
-  panel: { width: '42%', minWidth: 280, maxWidth: 400, justifyContent: 'center' },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  sideBySide: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  gathered: { maxHeight: GATHERED_HEIGHT },
+  stage: { flex: 1, height: '100%' },
+  panel: { width: '46%', minWidth: 320, maxWidth: 440, height: '100%', borderLeftWidth: 1 },
+  middle: { flexGrow: 1, justifyContent: 'center' },
 });

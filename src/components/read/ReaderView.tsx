@@ -40,7 +40,7 @@ export function ReaderView({ text, onLeave }: { text: ReadingText; onLeave(): vo
         <HelpButton tool="read" />
       </TopBar>
       <ToolLayout
-        broadStage
+        largeStage
         status={
           <>
             <Row>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useFrame } from '@/hooks/useFrame';
 import { GAP } from '@/theme';
 
 import type { IconName } from './Icon';
@@ -17,9 +18,10 @@ interface Props {
 
 /** Stands where there is nothing to show, and offers the way on. */
 export function QuietMessage({ icon, title, detail, action }: Props) {
+  const { isCompact } = useFrame();
   return (
     <View style={styles.message}>
-      <IconDisc name={icon} size={60} />
+      {!isCompact && <IconDisc name={icon} size={60} />}
       <Words as="subheading" role="heading" centred>
         {title}
       </Words>

@@ -20,9 +20,12 @@ export function Sheet({ title, onClose, children }: OverlayProps) {
   const insets = useSafeAreaInsets();
   return (
     <Overlay title={title} onClose={onClose}>
-      <View style={styles.column}>
+      {/* Takes the first focus, which would scroll the page if it went to the rising sheet. */}
+      <View style={styles.column} tabIndex={-1}>
         <BottomSheet
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           onClose={onClose}
           topInset={insets.top + GAP.wide}
           backgroundComponent={Paper}
@@ -54,6 +57,8 @@ const styles = StyleSheet.create({
     flex: 1,
     width: '100%',
     maxWidth: COLUMN_WIDTH + 2 * GAP.page,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
     pointerEvents: 'box-none',
   },
   paper: { borderTopLeftRadius: CORNER.large, borderTopRightRadius: CORNER.large },

@@ -56,7 +56,13 @@ export function SwitchRow({ label, value, icon, on, onChange, locked }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: GAP.medium },
+  row: {
+    width: '100%',
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.medium,
+  },
   label: { flex: 1 },
   track: { width: 52, padding: GAP.tight, borderRadius: CORNER.pill },
   knob: { width: 24, height: 24, borderRadius: CORNER.pill },

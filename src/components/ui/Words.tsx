@@ -37,5 +37,5 @@ export function Words(props: Props) {
 const styles = StyleSheet.create({
   ...LETTERING,
   centred: { textAlign: 'center' },
-  tabular: { fontVariant: ['tabular-nums'] },
+  tabular: { fontVariant: ['tabular-nums'], letterSpacing: 0.6 },
 });

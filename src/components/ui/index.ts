@@ -1,5 +1,6 @@
 export * from './Badge';
 export * from './Banner';
+export * from './BottomFade';
 export * from './Canvas';
 export * from './Choice';
 export * from './Columns';
