@@ -12,33 +12,34 @@ const testBytecode = hasHermesCompiler ? test : test.skip;
 
 let output;
 
-const readJson = (file) => JSON.parse(readFileSync(join(output, file), 'utf8'));
+const readJson = (file) => JSON.parse(readFileSync(file, 'utf8'));
 
-beforeAll(() => {
-  output = mkdtempSync(join(tmpdir(), 'andante-bundles-'));
-  const platforms = ['--platform', 'android', '--platform', 'ios'];
-  const format = hasHermesCompiler ? [] : ['--no-bytecode'];
-  runExpo(['export', ...platforms, ...format, '--source-maps', '--output-dir', output]);
+function exportBundle(platform, flags = []) {
+  runExpo(['export', '--platform', platform, '--output-dir', output, ...flags]);
+  return join(output, readJson(join(output, 'metadata.json')).fileMetadata[platform].bundle);
+}
+
+beforeEach(() => {
+  output = mkdtempSync(join(tmpdir(), 'andante-bundle-'));
 });
 
-afterAll(() => rmSync(output, { recursive: true }));
+afterEach(() => rmSync(output, { recursive: true }));
 
 describe.each(['android', 'ios'])('the %s bundle', (platform) => {
-  const bundle = () => readJson('metadata.json').fileMetadata[platform].bundle;
-  const sources = () => readJson(`${bundle()}.map`).sources;
-
-  test('holds the app and its real services', () => {
+  test('holds the app and its real services, and no stand-in, test or benchmark', () => {
+    const format = hasHermesCompiler ? [] : ['--no-bytecode'];
+    const { sources } = readJson(`${exportBundle(platform, ['--source-maps', ...format])}.map`);
     const adapters = NATIVE_MODULES.map((name) => `/modules/${name}/index.ts`);
 
-    expect(sources()).toEqual(expect.arrayContaining(['/src/App.tsx', ...adapters]));
+    expect(sources).toEqual(expect.arrayContaining(['/src/App.tsx', ...adapters]));
+    expect(sources.filter((file) => /^\/(dev|test|bench)\//.test(file))).toEqual([]);
   });
 
-  test('holds no stand-in, test or benchmark', () => {
-    expect(sources().filter((file) => /^\/(dev|test|bench)\//.test(file))).toEqual([]);
-  });
-
+  // Exported again, since a source map moves the debug tables out and flatters the size.
   testBytecode('is under 5 MB of bytecode', () => {
-    expect(bundle()).toMatch(/\.hbc$/);
-    expect(statSync(join(output, bundle())).size).toBeLessThan(BYTECODE_BUDGET);
+    const bundle = exportBundle(platform);
+
+    expect(bundle).toMatch(/\.hbc$/);
+    expect(statSync(bundle).size).toBeLessThan(BYTECODE_BUDGET);
   });
 });
