@@ -23,7 +23,8 @@ const permissionOnly = {
   allowImportNames: ['getRecordingPermissionsAsync', 'requestRecordingPermissionsAsync'],
   message: 'Its recorder writes files, and its players change the audio session.',
 };
-const restrict = (files, patterns, paths = []) => ({
+const wholeDateFns = { name: 'date-fns', message: 'Import date-fns/<name>, or all of it ships.' };
+const restrict = (files, patterns, paths = [wholeDateFns]) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns, paths }] },
 });

@@ -36,7 +36,10 @@ export function createBilling(phone: Phone) {
       if ((await answer()) === 'unavailable') return 'unavailable';
       return phone.getState().ownsUnlock ? [UNLOCK_PRODUCT_ID] : [];
     },
-    onLatePurchase: latePurchases.subscribe,
+    onLatePurchase(listener) {
+      if (phone.getState().purchaseToken) listener(TEST_PURCHASE);
+      return latePurchases.subscribe(listener);
+    },
   };
 
   function approve() {

@@ -19,6 +19,7 @@ export interface PhoneState {
 
   latencyMs: number;
   earbudAtMicrophone: boolean;
+  microphoneTaken: boolean;
   /** What the simulated person is saying, and since when. */
   voice: { name: VoiceName; since: number } | null;
 
@@ -46,6 +47,7 @@ export function createPhone(initial: Partial<PhoneState> = {}) {
     screenReader: false,
     latencyMs: 18,
     earbudAtMicrophone: true,
+    microphoneTaken: false,
     voice: null,
     storeScript: 'purchased',
     storeDelayMs: 300,

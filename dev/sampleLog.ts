@@ -1,4 +1,5 @@
-import { set, subDays } from 'date-fns';
+import { set } from 'date-fns/set';
+import { subDays } from 'date-fns/subDays';
 
 import { EXERCISES, TEXTS } from '@/content/catalogue';
 import { localDateOf } from '@/lib/log/days';

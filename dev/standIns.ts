@@ -43,5 +43,3 @@ export function createStandIns(phone: Phone, hardware: Hardware = simulatedHardw
     },
   } satisfies Services;
 }
-
-export type StandIns = ReturnType<typeof createStandIns>;

@@ -46,6 +46,7 @@ export function simulatedHardware(phone: Phone): Hardware {
             (heard, at) => heard + (played[firstFrame + at - heardAt] ?? 0) / 4,
           );
         }
+        if (phone.getState().microphoneTaken) samples.fill(0);
         onInput({ samples, firstFrame, sampleRate: SAMPLE_RATE, glitches: 0 });
       }, BATCH_MS);
 

@@ -38,12 +38,15 @@ function unwrap(text: string) {
   return output;
 }
 
-export function decodeSessions(text: string): Decoded<Session[]> {
+/** A session outside its `month` counts as damage: it could never be found again to delete. */
+export function decodeSessions(text: string, month = ''): Decoded<Session[]> {
   const data = unwrap(text)?.data;
   const whole = Array.isArray(data);
   // Sessions are flat, so each unbroken pair of braces in damaged text may still be one.
   const entries: unknown[] = whole ? data : (text.match(/\{[^{}]*\}/g) ?? []).map(parseJson);
-  const value = entries.filter((entry) => v.is(SessionSchema, entry));
+  const value = entries
+    .filter((entry) => v.is(SessionSchema, entry))
+    .filter(({ localDate }) => localDate.startsWith(month));
   return { value, intact: whole && value.length === entries.length };
 }
 

@@ -43,7 +43,7 @@ export function CalibrationScreen({ navigation }: ScreenProps<'Calibration'>) {
         status={
           <>
             <Meter label="Calibration progress" share={tuning ? 1 : 0.5} />
-            <AudioWarnings problems={echo.problems} />
+            {(echo.blocked || 'latencyMs' in step) && <AudioWarnings problems={echo.problems} />}
           </>
         }
         stage={

@@ -1,22 +1,26 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { StorageWarnings } from '@/components/app/StorageWarnings';
-import { ClearAll } from '@/components/log/ClearAll';
+import { ClearLogDialog } from '@/components/log/ClearLogDialog';
 import { EntryList } from '@/components/log/EntryList';
 import { Figures } from '@/components/log/Figures';
 import { WeekChart } from '@/components/log/WeekChart';
-import { Canvas, LargeTitle, Row, usePagePadding } from '@/components/ui';
+import { Canvas, LargeTitle, Row, TextButton, usePagePadding } from '@/components/ui';
 import { useFrame } from '@/hooks/useFrame';
+import { useLog } from '@/hooks/useStores';
 import { GAP } from '@/theme';
 
 export function LogScreen() {
   const { isWide } = useFrame();
   const padding = usePagePadding();
+  const hasLog = useLog(({ sessions, readTrouble }) => sessions.length > 0 || readTrouble !== null);
+  const [clearing, setClearing] = useState(false);
   const overview = (
     <View style={styles.overview}>
       <Row spread>
         <LargeTitle title="Log" />
-        <ClearAll />
+        {hasLog && <TextButton label="Clear all" onPress={() => setClearing(true)} />}
       </Row>
       <StorageWarnings />
       <Figures />
@@ -36,6 +40,7 @@ export function LogScreen() {
           <EntryList header={isWide ? undefined : overview} />
         </View>
       </View>
+      {clearing && <ClearLogDialog onClose={() => setClearing(false)} />}
     </Canvas>
   );
 }

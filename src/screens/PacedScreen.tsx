@@ -1,7 +1,10 @@
+import { useState } from 'react';
+
 import { BeatStage } from '@/components/paced/BeatStage';
 import { CurrentSentence } from '@/components/paced/CurrentSentence';
 import { PacedControls } from '@/components/paced/PacedControls';
 import { SetPicker } from '@/components/paced/SetPicker';
+import { SetSheet } from '@/components/paced/SetSheet';
 import { ElapsedTime } from '@/components/practice/ElapsedTime';
 import { HelpButton } from '@/components/practice/HelpButton';
 import { ToolLayout } from '@/components/practice/ToolLayout';
@@ -11,6 +14,7 @@ import { useFrame } from '@/hooks/useFrame';
 
 export function PacedScreen() {
   const paced = usePacedSpeech();
+  const [choosing, setChoosing] = useState(false);
   const { actionHeight } = useFrame();
   const { practice, phase, place } = paced;
   const idle = phase === 'idle';
@@ -24,12 +28,7 @@ export function PacedScreen() {
       <ToolLayout
         status={
           <Row spread>
-            <SetPicker
-              set={paced.set}
-              textSets={paced.textSets}
-              place={place}
-              onChoose={paced.chooseSet}
-            />
+            <SetPicker set={paced.set} place={place} onPress={() => setChoosing(true)} />
             <ElapsedTime practice={practice} />
           </Row>
         }
@@ -63,6 +62,14 @@ export function PacedScreen() {
           </>
         }
       />
+      {choosing && (
+        <SetSheet
+          chosen={paced.set}
+          textSets={paced.textSets}
+          onChoose={paced.chooseSet}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </Canvas>
   );
 }

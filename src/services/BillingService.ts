@@ -9,7 +9,7 @@ export interface Product {
   price: string;
 }
 
-export type BuyResult =
+type BuyResult =
   { status: 'purchased'; token: string } | { status: 'pending' | 'cancelled' | 'unavailable' };
 
 /** The app store's own billing. No call rejects. */
@@ -22,6 +22,7 @@ export interface BillingService {
   /**
    * Purchases that complete outside `buy`: an approval, or a payment just before the app was
    * killed. What is merely owned is not reported, so a new install unlocks through Restore.
+   * One that was made on this install is reported again at each launch.
    */
   onLatePurchase: Subscribe<{ productId: string; token: string }>;
 }

@@ -107,5 +107,3 @@ export function createLogStore(repository: Repository, widget: StreakWidget, toa
 
   return { ...store, load, add, keepDraft, remove, clear, retry, recount };
 }
-
-export type LogStore = ReturnType<typeof createLogStore>;

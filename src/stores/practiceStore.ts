@@ -8,10 +8,8 @@ import { lengthInWords } from '@/lib/wording';
 
 import type { Stores } from './stores';
 
-export type Phase = 'idle' | 'running' | 'paused';
-
 interface PracticeState {
-  phase: Phase;
+  phase: 'idle' | 'running' | 'paused';
   stopwatch: Stopwatch;
 }
 

@@ -17,6 +17,7 @@ export function createPurchases(
   function unlock(token?: string) {
     // Unlocking never depends on the token.
     if (token) installMarker.savePurchaseToken(token).catch(() => undefined);
+    if (entitlement.getState().value.unlocked) return;
     toasts.show({ kind: 'done', text: 'Everything is unlocked' });
     void entitlement.change({
       unlocked: true,

@@ -28,7 +28,7 @@ export interface ReadingText {
   free: boolean;
 }
 
-export interface PacedSentence {
+interface PacedSentence {
   id: string;
   /** Spoken syllables. A trailing space ends a word, so joining them gives the sentence. */
   syllables: string[];

@@ -1,5 +1,9 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { TOOLS } from '@/components/practice/tools';
 import { Icon, IconDisc, ListRow, Words } from '@/components/ui';
@@ -7,7 +11,6 @@ import { useStores } from '@/hooks/useStores';
 import { sessionFacts } from '@/lib/log/describe';
 import type { Session } from '@/lib/records';
 import { lengthInWords } from '@/lib/wording';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 const SWIPE_WIDTH = 140;
 
@@ -39,13 +42,26 @@ export function LogEntry({
   const { name, icon } = TOOLS[session.tool];
   const facts = sessionFacts(session);
   const length = lengthInWords(session.durationSec);
+  const swipeable = useRef<SwipeableMethods>(null);
+  // A swipe made with a mouse also ends in a click.
+  const beingSwiped = useRef<Session>(null);
+
+  async function removeSwiped() {
+    await log.remove(session);
+    beingSwiped.current = null;
+    // The row is still here if the delete failed.
+    swipeable.current?.close();
+  }
 
   return (
     <ReanimatedSwipeable
       // The list recycles rows, and would hand an open one to another session.
       key={session.id}
       renderRightActions={(_progress, offset) => <DeleteHint offset={offset} />}
-      onSwipeableOpen={() => log.remove(session)}
+      ref={swipeable}
+      onSwipeableOpenStartDrag={() => (beingSwiped.current = session)}
+      onSwipeableClose={() => (beingSwiped.current = null)}
+      onSwipeableOpen={removeSwiped}
     >
       <ListRow
         testID="log-entry"
@@ -54,7 +70,7 @@ export function LogEntry({
         aria-label={`${name}, ${length}, ${facts}`}
         leading={<IconDisc name={icon} tone={session.tool} />}
         trailing={<Words as="action">{length}</Words>}
-        onPress={() => onOpen(session)}
+        onPress={() => beingSwiped.current !== session && onOpen(session)}
         accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
         onAccessibilityAction={() => log.remove(session)}
       />

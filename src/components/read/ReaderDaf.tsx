@@ -1,7 +1,5 @@
-import { useState } from 'react';
-
 import { DelayControl } from '@/components/daf/DelayControl';
-import { Quantity, RoundButton, Row, Sheet, SwitchRow } from '@/components/ui';
+import { RoundButton, Row, SwitchRow } from '@/components/ui';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useStores, useUnlocked } from '@/hooks/useStores';
 import type { DelayPlan } from '@/lib/delay';
@@ -10,13 +8,13 @@ interface Props {
   on: boolean;
   plan: DelayPlan;
   onChange(on: boolean): void;
+  onShowAll(): void;
 }
 
-export function ReaderDaf({ on, plan, onChange }: Props) {
+export function ReaderDaf({ on, plan, onChange, onShowAll }: Props) {
   const navigation = useRootNavigation();
   const { entitlement } = useStores();
   const unlocked = useUnlocked();
-  const [sheetOpen, setSheetOpen] = useState(false);
 
   function unlockFirst() {
     const stopWaiting = navigation.addListener('focus', () => {
@@ -37,21 +35,9 @@ export function ReaderDaf({ on, plan, onChange }: Props) {
           locked={!unlocked}
           onChange={unlocked ? onChange : unlockFirst}
         />
-        {on && (
-          <RoundButton
-            label="Presets and level"
-            icon="options-outline"
-            onPress={() => setSheetOpen(true)}
-          />
-        )}
+        {on && <RoundButton label="Presets and level" icon="options-outline" onPress={onShowAll} />}
       </Row>
       {on && <DelayControl plan={plan} brief />}
-      {sheetOpen && (
-        <Sheet title="DAF while reading" onClose={() => setSheetOpen(false)}>
-          <Quantity value={plan.delayMs} unit="ms delay" />
-          <DelayControl plan={plan} />
-        </Sheet>
-      )}
     </>
   );
 }

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AudioWarnings } from '@/components/audio/AudioWarnings';
+import { DelayControl } from '@/components/daf/DelayControl';
 import { ElapsedTime } from '@/components/practice/ElapsedTime';
 import { HelpButton } from '@/components/practice/HelpButton';
 import { LitText } from '@/components/practice/LitText';
@@ -11,6 +13,7 @@ import {
   Quantity,
   RoundButton,
   Row,
+  Sheet,
   Stepper,
   TopBar,
   Words,
@@ -32,6 +35,7 @@ export function ReaderView({ text, onLeave }: { text: ReadingText; onLeave(): vo
   const { practice, running, finished, underWay, script, place, echo, dafOn } = reader;
   const { isTablet, isCompact } = useFrame();
   const [wpm, setWpm] = useSetting('readWpm');
+  const [adjustingDaf, setAdjustingDaf] = useState(false);
   const goLabel = finished ? 'Read again' : underWay ? 'Resume' : 'Start';
 
   return (
@@ -86,7 +90,12 @@ export function ReaderView({ text, onLeave }: { text: ReadingText; onLeave(): vo
             >
               <Quantity value={wpm} unit="words a minute" as={isCompact ? 'heading' : 'title'} />
             </Stepper>
-            <ReaderDaf on={dafOn} plan={echo.plan} onChange={reader.switchDaf} />
+            <ReaderDaf
+              on={dafOn}
+              plan={echo.plan}
+              onChange={reader.switchDaf}
+              onShowAll={() => setAdjustingDaf(true)}
+            />
           </>
         }
         actions={
@@ -102,6 +111,12 @@ export function ReaderView({ text, onLeave }: { text: ReadingText; onLeave(): vo
           </>
         }
       />
+      {adjustingDaf && (
+        <Sheet title="DAF while reading" onClose={() => setAdjustingDaf(false)}>
+          <Quantity value={echo.plan.delayMs} unit="ms delay" />
+          <DelayControl plan={echo.plan} />
+        </Sheet>
+      )}
     </Canvas>
   );
 }

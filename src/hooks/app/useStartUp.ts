@@ -11,7 +11,7 @@ void SplashScreen.preventAutoHideAsync();
 
 /** True once the first screen can draw with nothing to correct. The log follows that draw. */
 export function useStartUp(): boolean {
-  const { settings, calibration, entitlement, device, log } = useStores();
+  const { settings, calibration, entitlement, device, log, purchases } = useStores();
   const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
   const [stateLoaded, setStateLoaded] = useState(false);
   const ready = stateLoaded && (fontsLoaded || fontError !== null);
@@ -32,6 +32,9 @@ export function useStartUp(): boolean {
     const frame = requestAnimationFrame(() => setTimeout(log.load));
     return () => cancelAnimationFrame(frame);
   }, [ready, log]);
+
+  // Only once the entitlement is known, or an old purchase would be greeted as new.
+  useEffect(() => (ready ? purchases.watchLatePurchases() : undefined), [ready, purchases]);
 
   return ready;
 }

@@ -9,14 +9,13 @@ import { useSubscription } from '../useSubscription';
 
 const LOOK_EVERY_MS = 2000;
 
-/** Follows what changes outside the app: the date, the route, the permission and the store. */
+/** Follows what changes outside the app: the date, the route and the permission. */
 export function useStayCurrent() {
   const { engine, presence } = useServices();
   const stores = useStores();
-  const { device, log, purchases } = stores;
+  const { device, log } = stores;
 
   useSubscription(engine.onRouteChange, device.setRoute);
-  useEffect(() => purchases.watchLatePurchases(), [purchases]);
 
   useSubscription(presence.onChange, (state) => {
     if (state !== 'active') return;

@@ -10,13 +10,17 @@ const AFTER_THE_SECOND_MS = 40;
 export function useElapsedSeconds(practice: PracticeStore): number {
   const stopwatch = useStore(practice, (state) => state.stopwatch);
   const [lookedAt, setLookedAt] = useState(0);
+  const seconds = Math.floor(
+    elapsedMs(stopwatch, Math.max(lookedAt, stopwatch.runningSince ?? 0)) / 1000,
+  );
 
   useEffect(() => {
     if (stopwatch.runningSince === null) return;
-    const wait = 1000 - (elapsedMs(stopwatch, performance.now()) % 1000) + AFTER_THE_SECOND_MS;
+    const wait =
+      (seconds + 1) * 1000 - elapsedMs(stopwatch, performance.now()) + AFTER_THE_SECOND_MS;
     const timer = setTimeout(() => setLookedAt(performance.now()), wait);
     return () => clearTimeout(timer);
-  }, [stopwatch, lookedAt]);
+  }, [stopwatch, seconds, lookedAt]);
 
-  return Math.floor(elapsedMs(stopwatch, Math.max(lookedAt, stopwatch.runningSince ?? 0)) / 1000);
+  return seconds;
 }

@@ -1,4 +1,6 @@
-import { format, formatISO, subDays } from 'date-fns';
+import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
+import { subDays } from 'date-fns/subDays';
 
 /** YYYY-MM-DD on the device's calendar. */
 export const localDateOf = (date: Date) => formatISO(date, { representation: 'date' });

@@ -25,7 +25,11 @@ interface LogContents {
   errors: unknown[];
 }
 
-const sessionsAt = (key: string): Slot<Session[]> => ({ key, empty: [], decode: decodeSessions });
+const sessionsAt = (key: string): Slot<Session[]> => ({
+  key,
+  empty: [],
+  decode: (text) => decodeSessions(text, key.split(LOG)[1]),
+});
 const monthOf = (session: Session) => sessionsAt(LOG + session.localDate.slice(0, 7));
 const draftOf = (session: Session) => sessionsAt(DRAFT + session.id);
 
