@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+
+import * as wording from '@/lib/wording';
+
+import { launch, openTab, press, tap, wait } from '../support/app';
+import { disk } from '../support/disk';
+
+const expectAt = (name) => expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+
+test('every screen can be reached from Home and left again', async () => {
+  await launch();
+  await press(/^DAF/, 'Calibrate for accuracy');
+  expectAt('Calibration');
+  await press('Back', 'Back', /^Paced speech/, 'About Paced speech');
+  expectAt('If you block');
+  await press('Close', 'Back', /^Easy onset/);
+  await tap(screen.getByTestId('exercise-3'));
+  expectAt('A quiet sigh');
+  await press('Back', 'Back', /^Read aloud/, /^Not the usual/);
+  expectAt('Not the usual');
+  await press('Back', 'Back');
+  await openTab('Log');
+  expectAt('Log');
+  await openTab('Settings');
+  await press(/^Backup/);
+  expectAt('What does not come back');
+  await press('Close', /^Unlock everything/, 'Close', /^About/, /^MIT/);
+  expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();
+  await press('Close', 'Back');
+  expectAt('Settings');
+});
+
+test.each([
+  ['read/no-such', 'text'],
+  ['onset/no-such', 'exercise'],
+  ['no-such', 'page'],
+])('a link to %s says so and leads Home', async (path, what) => {
+  await launch(path);
+  expectAt(`That ${what} could not be found`);
+  await press('Go to Home');
+  expectAt('Andante');
+});
+
+test('an unexpected error stops the sound, saves the session and offers a way back', async () => {
+  const app = await launch('daf');
+  await press('Start');
+  await wait(12000);
+  console.error.mockImplementationOnce(() => {});
+  const broken = jest.spyOn(wording, 'clockFace').mockImplementation(() => {
+    throw new Error('Broken');
+  });
+  await wait(500);
+  broken.mockRestore();
+  console.error.mockClear();
+
+  expectAt('Something went wrong');
+  expect(app.phone().engineOpen).toBe(false);
+  expect(disk.log()).toMatchObject([{ durationSec: 12 }]);
+  await press('Go to Home');
+  expectAt('Andante');
+});

@@ -1,0 +1,120 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { button, launch, openTab, practise, press, wait } from '../support/app';
+import { disk } from '../support/disk';
+
+const { isAwake } = jest.requireMock('expo-keep-awake');
+
+const ENDINGS = {
+  Stop: () => press('Stop'),
+  Back: () => press('Back'),
+  'a widget tap': (app) => app.follow('andante://home'),
+  'an unplug': (app) => app.set({ route: 'speaker' }),
+  'a phone call': (app) => app.happen(() => app.services.engine.fail('interrupted')),
+  'the background': (app) => app.set({ presence: 'background' }),
+  'several at once': (app) => app.set({ route: 'bluetooth', presence: 'background' }),
+};
+
+test.each(Object.keys(ENDINGS))('%s saves one session, and nothing restarts', async (ending) => {
+  const app = await launch('daf');
+  await press('Start');
+  await wait(11000);
+  expect(isAwake()).toBe(true);
+  await ENDINGS[ending](app);
+  await app.set({ route: 'wired', presence: 'active' });
+  await wait(1000);
+  expect(disk.log()).toMatchObject([{ durationSec: 11 }]);
+  expect(screen.getByText('Saved 11 sec')).toBeOnTheScreen();
+  expect([app.phone().engineOpen, isAwake()]).toEqual([false, false]);
+});
+
+test('a widget tap goes back to the one Home', async () => {
+  const app = await launch('settings');
+  await press(/^Calibration/);
+  await app.follow('andante://home');
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(screen.getAllByRole('tab', { includeHiddenElements: true })).toHaveLength(3);
+});
+
+test('the toast of a background save waits for the return', async () => {
+  const app = await launch('paced');
+  await press('Start');
+  await wait(61000);
+  await app.set({ presence: 'background' });
+  await wait(20000);
+  await app.set({ presence: 'active' });
+  expect(screen.getByText('Saved 1 min')).toBeOnTheScreen();
+});
+
+test('a system sheet, a rotation and a clock change interrupt nothing', async () => {
+  const app = await launch('daf');
+  await press('Start');
+  await app.set({ presence: 'inactive' });
+  await wait(6000);
+  const layout = { width: 1180, height: 820 };
+  fireEvent(screen.getByRole('heading'), 'layout', { nativeEvent: { layout } });
+  jest.setSystemTime(new Date('2027-03-11T02:00:00'));
+  await wait(6000);
+  await press('Stop');
+  expect(disk.log()).toMatchObject([{ durationSec: 12, localDate: '2027-03-10' }]);
+});
+
+test('after a kill, the next launch saves the draft once', async () => {
+  const first = await launch('paced');
+  await press('Start');
+  await wait(25000);
+  await first.kill();
+  const second = await launch();
+  expect(screen.getByText('Saved 20 sec from last time')).toBeOnTheScreen();
+  await second.kill();
+  await launch();
+  expect(disk.log()).toMatchObject([{ tool: 'paced', durationSec: 20 }]);
+  expect(screen.queryByText(/^Saved/)).toBeNull();
+});
+
+test('a failed write never says Saved, and Retry stores the session', async () => {
+  await launch('paced');
+  disk.failsAt = (operation) => operation === 'write';
+  await practise(11000);
+  expect(screen.queryByText(/^Saved/)).toBeNull();
+  expect(screen.getByText('This session could not be stored yet')).toBeOnTheScreen();
+  await wait(11000);
+  disk.mend();
+  await press('Back', 'Retry');
+  expect(disk.log()).toHaveLength(1);
+  expect(screen.queryByText('Retry')).toBeNull();
+});
+
+test('the minimum length follows Settings', async () => {
+  await launch('settings');
+  await press('5 seconds');
+  await openTab('Home');
+  await press(/^Paced speech/);
+  await practise(5000);
+  expect(disk.log()).toMatchObject([{ durationSec: 5 }]);
+});
+
+test('practice starts once Android’s permission dialog has gone', async () => {
+  const app = await launch('daf', { permission: 'undetermined' });
+  let answer;
+  app.services.microphone.request = () => new Promise((resolve) => (answer = resolve));
+  await press('Start');
+  await app.set({ presence: 'background', permission: 'granted' });
+  await app.happen(() => answer('granted'));
+  expect(app.phone().engineOpen).toBe(false);
+  await app.set({ presence: 'active' });
+  expect(button('Stop')).toBeEnabled();
+});
+
+test.each([
+  ['daf', 'Start'],
+  ['calibration', 'Measure'],
+  ['onset/soft-breath', 'Start'],
+])('%s explains a refused microphone, and reads the permission again', async (path, action) => {
+  const app = await launch(path, { permission: 'denied' });
+  expect(screen.getByText('Microphone access is off')).toBeOnTheScreen();
+  expect(button(action)).toBeDisabled();
+  await press('Open settings');
+  expect(button(action)).toBeEnabled();
+  expect(app.phone().engineOpen).toBe(false);
+});

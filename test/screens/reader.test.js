@@ -1,0 +1,118 @@
+import { screen } from '@testing-library/react-native';
+
+import { findText } from '@/content/catalogue';
+
+import { button, flip, launch, press, tap, wait } from '../support/app';
+import { disk } from '../support/disk';
+
+const PATH = 'read/not-the-usual';
+const WORDS = findText('not-the-usual').body.split(/\s+/);
+const WORD_MS = 60000 / 130;
+const expectAtWord = (index) =>
+  expect(screen.getByTestId('active-word')).toHaveTextContent(WORDS[index]);
+
+test('the list puts free texts first, and filters by level and topic', async () => {
+  await launch('read');
+  const rows = () => screen.getAllByRole('button', { name: /\. Level \d/ });
+  const locks = rows().map((row) => row.props.accessibilityLabel.includes('locked'));
+  expect(locks.slice(0, 4)).toEqual([false, false, false, true]);
+  await press('Level 2', 'Phone');
+  expect(rows().length).toBeGreaterThan(1);
+  for (const row of rows()) expect(row).toHaveAccessibleName(/Level 2 · Phone · \d+ (min|sec)/);
+});
+
+test('lights every word in turn, saves at the end and never asks for the microphone', async () => {
+  const app = await launch(PATH, { permission: 'undetermined' });
+  await press('Decrease pace', 'Start');
+  for (const index of WORDS.keys()) {
+    expectAtWord(index);
+    await wait(500);
+  }
+  expect(disk.log()).toMatchObject([
+    { textId: 'not-the-usual', wpm: 120, delayMs: null, durationSec: WORDS.length >> 1 },
+  ]);
+  expect(app.phone().permission).toBe('undetermined');
+  await press('Read again');
+  expectAtWord(0);
+});
+
+test('a tap on a word and "Back a sentence" move the place', async () => {
+  await launch(PATH);
+  await press('Start');
+  await wait(20 * WORD_MS);
+  await tap(screen.getAllByText(WORDS[5], { includeHiddenElements: true })[0]);
+  expectAtWord(5);
+  await press('Back a sentence');
+  expectAtWord(2);
+  await press('Back a sentence');
+  expectAtWord(0);
+});
+
+test('keeps its place through the background and a purchase, which switches DAF on', async () => {
+  const app = await launch(PATH);
+  await press('Start');
+  await wait(4.5 * WORD_MS);
+  await app.set({ presence: 'background' });
+  await wait(3000);
+  await app.set({ presence: 'active' });
+  await press('Resume');
+  await flip(/locked/);
+  await wait(500);
+  await press(/^Buy/);
+  await wait(500);
+  expectAtWord(4);
+  expect(screen.getByRole('switch')).toBeChecked();
+  expect(app.phone().engineOpen).toBe(false);
+});
+
+describe('with DAF', () => {
+  async function readWithDaf() {
+    const app = await launch(PATH, { unlocked: true });
+    await press('Start');
+    await flip('DAF while reading');
+    await wait(11000);
+    expect(app.phone().engineOpen).toBe(true);
+    return app;
+  }
+
+  test('Pause stops the sound, and the delay set here is saved', async () => {
+    const app = await readWithDaf();
+    await press('Pause');
+    expect(app.phone().engineOpen).toBe(false);
+    await press('Resume', 'Presets and level', '100 ms', 'Close', 'Increase delay');
+    expect(app.phone().engineOpen).toBe(true);
+    await press('Finish');
+    expect(disk.log()).toMatchObject([{ dafWhileReading: true, delayMs: 105 }]);
+  });
+
+  test('switched off before the end, no delay is saved', async () => {
+    const app = await readWithDaf();
+    await flip('DAF while reading');
+    expect(app.phone().engineOpen).toBe(false);
+    await press('Finish');
+    expect(disk.log()).toMatchObject([{ dafWhileReading: false, delayMs: null }]);
+  });
+
+  test('an unplug stops, saves and warns', async () => {
+    const app = await readWithDaf();
+    await app.set({ route: 'speaker' });
+    expect(disk.log()).toMatchObject([{ dafWhileReading: true, durationSec: 11 }]);
+    expect(screen.getByText('The speaker would feed back')).toBeOnTheScreen();
+    expect(button('Resume')).toBeDisabled();
+    await flip('DAF while reading');
+    expect(button('Resume')).toBeEnabled();
+  });
+
+  test.each([
+    [{ route: 'bluetooth' }, 'Bluetooth adds its own delay'],
+    [{ permission: 'denied' }, 'Open settings'],
+  ])('%j refuses DAF and lets the reading go on', async (state, words) => {
+    await launch(PATH, { unlocked: true, ...state });
+    expect(screen.queryByText(words)).toBeNull();
+    await press('Start');
+    await flip('DAF while reading');
+    expect(screen.getByText(words)).toBeOnTheScreen();
+    expect(screen.getByRole('switch')).not.toBeChecked();
+    expect(button('Pause')).toBeEnabled();
+  });
+});

@@ -1,0 +1,98 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions, Linking } from 'react-native';
+
+import { App } from '@/App';
+
+import { createPhone } from '../../dev/phone';
+import { seedLog, seedUnlock } from '../../dev/seed';
+import { createStandIns } from '../../dev/standIns';
+import { disk } from './disk';
+
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-03-10T15:00:00') });
+  Dimensions.set({ window: PHONE, screen: PHONE });
+  disk.wipe();
+});
+
+/** In short steps, so that the screens redraw along the way as they would on a phone. */
+export async function wait(ms = 0) {
+  let left = ms;
+  do {
+    await act(() => jest.advanceTimersByTimeAsync(Math.min(left, 1000)));
+    left -= 1000;
+  } while (left > 0);
+}
+
+export const button = (name) => screen.getByRole('button', { name });
+
+export async function tap(element) {
+  fireEvent.press(element);
+  await wait();
+}
+
+export async function press(...names) {
+  for (const name of names) await tap(button(name));
+}
+
+export const openTab = (name) => tap(screen.getByRole('tab', { name }));
+export const flip = (name) => tap(screen.getByRole('switch', { name }));
+
+/** Opens the app at a link, on a scripted phone with the given state. */
+export async function launch(path = '', { log = [], unlocked = false, ...state } = {}) {
+  const phone = createPhone(state);
+  const services = createStandIns(phone);
+  await seedLog(log);
+  if (unlocked) await seedUnlock(services.installMarker);
+
+  let onLink;
+  Linking.getInitialURL.mockResolvedValue(`andante://${path}`);
+  Linking.addEventListener.mockImplementation((_type, listener) => {
+    onLink = listener;
+    return { remove() {} };
+  });
+  const { unmount } = render(<App services={services} />);
+  await wait();
+  await wait(100);
+
+  const happen = async (event) => {
+    await act(async () => event());
+    await wait();
+  };
+  return {
+    services,
+    happen,
+    phone: phone.getState,
+    set: (change) => happen(() => phone.setState(change)),
+    follow: (link) => happen(() => onLink({ url: link })),
+    async say(voice) {
+      phone.say(voice);
+      await wait(2500);
+    },
+    /** Ends the app with no chance to write anything. */
+    async kill() {
+      disk.failsAt = () => true;
+      unmount();
+      await wait();
+      disk.mend();
+    },
+  };
+}
+
+export async function measure() {
+  await press('Measure');
+  await wait(4000);
+}
+
+export async function calibrate() {
+  await press(/^Calibrat/);
+  await measure();
+  await press('Continue', 'Save');
+}
+
+export async function practise(ms) {
+  await press('Start');
+  await wait(ms);
+  await press('Stop');
+}
