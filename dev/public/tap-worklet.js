@@ -1,7 +1,7 @@
 /** Passes the microphone to the page in batches and plays a given sound, on one frame count. */
 class Tap extends AudioWorkletProcessor {
   frame = 0;
-  batch = new Float32Array(128 * Math.round(sampleRate / 30 / 128));
+  batch = null;
   waiting = null;
   playing = new Float32Array(0);
 
@@ -18,6 +18,7 @@ class Tap extends AudioWorkletProcessor {
     output.fill(0).set(this.playing.subarray(0, output.length));
     this.playing = this.playing.subarray(output.length);
 
+    this.batch ??= new Float32Array(output.length * Math.ceil(sampleRate / 32 / output.length));
     const offset = this.frame % this.batch.length;
     if (input) this.batch.set(input, offset);
     else this.batch.fill(0, offset);
