@@ -10,6 +10,15 @@
   background: var(--ground);
 }
 
+/*
+ * An inactive screen keeps its layout, as on a phone. Under `display: none` FlashList measures
+ * each row at height 0 and mounts all of them.
+ */
+main [aria-hidden='true']:has(h1) {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .preview {
   color: var(--ink);
   font:

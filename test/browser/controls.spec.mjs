@@ -47,6 +47,16 @@ test('a swipe deletes one session, and Undo brings it back', async ({ page }) =>
   expect((await positions(entries)).map(([x]) => x)).toEqual(['195.0', '195.0']);
 });
 
+test('the log list stays virtualised when it updates on an inactive screen', async ({ page }) => {
+  await visit(page, '/log?log=decade');
+  await page.getByTestId('log-entry').first().click();
+  await press(page, 'Delete session');
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await press(page, /^DAF/, 'Undo');
+  await expect(page.getByText('Session restored')).toBeVisible();
+  expect(await page.getByTestId('log-entry').count()).toBeLessThan(30);
+});
+
 for (const [path, opener] of [
   ['/daf', 'About DAF'],
   ['/log?log=week', 'Clear all'],
