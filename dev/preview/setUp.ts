@@ -7,6 +7,7 @@ import { createStandIns } from '../standIns';
 import { browserHardware, hasMicrophone } from './browserHardware';
 import { rememberInstall } from './install';
 import { takeQuery } from './query';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
 /** Builds the stand-ins that the address asks for. */
 export async function setUpPreview() {
@@ -19,6 +20,7 @@ export async function setUpPreview() {
     ...(query.latency !== undefined && { latencyMs: query.latency }),
   });
   rememberInstall(phone);
+  suppressClickAfterDrag();
   document.addEventListener('visibilitychange', () =>
     phone.setState({ presence: document.hidden ? 'background' : 'active' }),
   );

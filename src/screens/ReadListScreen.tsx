@@ -10,6 +10,7 @@ import { TEXTS } from '@/content/catalogue';
 import { useFrame } from '@/hooks/useFrame';
 import { filterTexts, type TextFilter } from '@/lib/texts';
 import { counted } from '@/lib/wording';
+import { LIST_DRAW_DISTANCE } from '@/theme';
 
 export function ReadListScreen() {
   const [filter, setFilter] = useState<TextFilter>({ level: null, topic: null });
@@ -28,6 +29,7 @@ export function ReadListScreen() {
         data={texts}
         numColumns={isWide ? 2 : 1}
         keyExtractor={(text) => text.id}
+        drawDistance={LIST_DRAW_DISTANCE}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ ...halfGutter, paddingBottom }}
         ListHeaderComponent={

@@ -10,4 +10,7 @@ export const TAB_BAR_HEIGHT = 64;
 /** The width of a column of controls or rows on a tablet. */
 export const COLUMN_WIDTH = 520;
 
+/** How far beyond the viewport FlashList mounts rows, in dp. */
+export const LIST_DRAW_DISTANCE = 120;
+
 export const SPRING = { damping: 22, stiffness: 320, mass: 0.7 };

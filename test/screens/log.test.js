@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/src/jestUtils';
 
 import { sampleLog } from '../../dev/sampleLog';
 import { calibrate, launch, openTab, press, tap, wait } from '../support/app';
@@ -41,7 +43,13 @@ test('lists sessions newest first under their days, with their settings', async 
 
 test.each([
   ['a tap', (entry) => tap(entry).then(() => press('Delete session'))],
-  ['a screen reader', (entry) => act(async () => fireEvent(entry, 'accessibilityAction', {}))],
+  [
+    'a screen reader',
+    (entry) =>
+      act(async () =>
+        fireEvent(entry, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } }),
+      ),
+  ],
 ])('deleting by %s recounts the streak, and Undo brings it back', async (_how, remove) => {
   const app = await launch('log', { log: LOG });
   await remove(entries()[1]);
@@ -52,6 +60,39 @@ test.each([
   await press('Undo');
   expectStreak(3);
   expect(disk.log()).toEqual(LOG);
+});
+
+async function swipeEntry({ translationX, finalState = State.END }) {
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('swipe-to-delete'), [
+      { state: State.BEGAN, translationX: 0 },
+      { state: State.ACTIVE, translationX },
+      { state: finalState, translationX },
+    ]),
+  );
+  await wait();
+}
+
+describe('swiping an entry', () => {
+  const session = sessionOn('2027-03-10');
+
+  test('past the threshold deletes the session', async () => {
+    await launch('log', { log: [session] });
+    await swipeEntry({ translationX: -200 });
+    expect(disk.log()).toEqual([]);
+  });
+
+  test('below the threshold keeps the session', async () => {
+    await launch('log', { log: [session] });
+    await swipeEntry({ translationX: -60 });
+    expect(disk.log()).toEqual([session]);
+  });
+
+  test('keeps the session when the system cancels the gesture', async () => {
+    await launch('log', { log: [session] });
+    await swipeEntry({ translationX: -200, finalState: State.CANCELLED });
+    expect(disk.log()).toEqual([session]);
+  });
 });
 
 test('Clear all asks first, and keeps everything but the log', async () => {

@@ -7,6 +7,7 @@ import { useLog } from '@/hooks/useStores';
 import { dayHeading } from '@/lib/log/days';
 import { underDayHeadings } from '@/lib/log/sessions';
 import type { Session } from '@/lib/records';
+import { LIST_DRAW_DISTANCE } from '@/theme';
 
 import { EntrySheet } from './EntrySheet';
 import { LogEntry } from './LogEntry';
@@ -26,6 +27,7 @@ export function EntryList({ header }: { header?: ReactElement }) {
         data={underDayHeadings(sessions)}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
         getItemType={(row) => typeof row}
+        drawDistance={LIST_DRAW_DISTANCE}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={padding}
         ListHeaderComponent={header}

@@ -52,21 +52,29 @@ interface UnitProps extends Pick<Props, 'as' | 'scale' | 'onPick' | 'onLight'> {
 function Unit(props: UnitProps) {
   const { as, scale, sentence, unit, text, tone, active, dotted, label, onPick, onLight } = props;
   const testID = as === 'reading' ? 'active-word' : 'active-syllable';
+  const textElement = (
+    <Words
+      as={as}
+      scale={scale}
+      tone={active ? 'onAccent' : tone}
+      aria-hidden={!active}
+      onPress={onPick && (() => onPick({ sentence, unit, wait: 0 }))}
+    >
+      {text}
+    </Words>
+  );
+  // Only active or labelled units need a container, which halves the view count of a long text.
   return (
     <>
-      <View testID={active ? testID : undefined}>
-        {label && <View accessible role="group" aria-label={label} style={styles.label} />}
-        {active && <Spotlight onLight={onLight} />}
-        <Words
-          as={as}
-          scale={scale}
-          tone={active ? 'onAccent' : tone}
-          aria-hidden={!active}
-          onPress={onPick && (() => onPick({ sentence, unit, wait: 0 }))}
-        >
-          {text}
-        </Words>
-      </View>
+      {active || label ? (
+        <View testID={active ? testID : undefined}>
+          {label && <View accessible role="group" aria-label={label} style={styles.label} />}
+          {active && <Spotlight onLight={onLight} />}
+          {textElement}
+        </View>
+      ) : (
+        textElement
+      )}
       {dotted && (
         <Words as={as} scale={scale} tone="faint" aria-hidden style={styles.dot}>
           ·
