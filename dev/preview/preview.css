@@ -16,7 +16,7 @@
  */
 main [aria-hidden='true']:has(h1) {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
 
 .preview {

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useDeferredValue, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -10,6 +10,8 @@ import { type Lighting, LitSentence } from './LitSentence';
 
 /** Where in the view the lit line is held, so that the lines to come can be seen. */
 const EYE_LINE = 0.4;
+/** Fills a phone's viewport. Later paragraphs mount in a deferred render. */
+const INITIAL_PARAGRAPH_COUNT = 2;
 
 interface Props extends Lighting {
   script: Script;
@@ -30,6 +32,7 @@ export function LitText({ script, paragraphs, centred, style, children, ...light
   const reducedMotion = useReducedMotion();
   const { fontScale } = useWindowDimensions();
   const em = LETTERING[lighting.as].fontSize * lighting.scale * Math.min(2, fontScale);
+  const mountedParagraphCount = useDeferredValue(paragraphs.length, INITIAL_PARAGRAPH_COUNT);
 
   function follow(spot: View) {
     if (!page.current) return;
@@ -59,7 +62,7 @@ export function LitText({ script, paragraphs, centred, style, children, ...light
             centred ? { gap: em * 0.3 } : { gap: em * 0.8, paddingBottom: GAP.wide },
           ]}
         >
-          {paragraphs.map((sentences) => (
+          {paragraphs.slice(0, mountedParagraphCount).map((sentences) => (
             <View
               key={sentences[0]}
               style={[styles.paragraph, centred && styles.centred, { columnGap: em * 0.3 }]}
