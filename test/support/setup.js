@@ -12,6 +12,17 @@ const { warn } = console;
 console.warn = (text, ...rest) => /scrollable node handle/.test(text) || warn(text, ...rest);
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./disk').disk);
+jest.mock('react-native-reanimated', () => {
+  const reanimated = jest.requireActual('react-native-reanimated');
+  const { withWorkletCheck } = require('./withWorkletCheck');
+  return {
+    __esModule: true,
+    ...reanimated,
+    useAnimatedProps: withWorkletCheck(reanimated.useAnimatedProps),
+    useAnimatedStyle: withWorkletCheck(reanimated.useAnimatedStyle),
+    useDerivedValue: withWorkletCheck(reanimated.useDerivedValue),
+  };
+});
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-keep-awake', () => {
   const held = new Set();

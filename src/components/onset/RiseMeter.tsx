@@ -19,19 +19,21 @@ const HEIGHT = 180;
 const INSET = 4;
 const CAPTION_HEIGHT = 22;
 
+// At module level: inside a component, React Compiler hoists the map callback out of the worklet.
+function buildOutlinePath(levels: number[]): string {
+  'worklet';
+  const segments = levels.map((level, index) => {
+    const x = (index * WIDTH) / (levels.length - 1);
+    const y = HEIGHT - INSET - level * (HEIGHT - 6 * INSET);
+    return `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`;
+  });
+  return segments.join('');
+}
+
 function Curve({ levels, tone }: { levels: Pick<SharedValue<number[]>, 'get'>; tone: Tone }) {
   const id = useId();
   const colour = useTone(tone);
-  const outline = useDerivedValue(() =>
-    levels
-      .get()
-      .map((level, index, { length }) => {
-        const x = (index * WIDTH) / (length - 1);
-        const y = HEIGHT - INSET - level * (HEIGHT - 6 * INSET);
-        return `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`;
-      })
-      .join(''),
-  );
+  const outline = useDerivedValue(() => buildOutlinePath(levels.get()));
   const line = useAnimatedProps(() => ({ d: outline.get() }));
   const area = useAnimatedProps(() => ({ d: `${outline.get()}V${HEIGHT}H0Z` }));
 
@@ -65,7 +67,7 @@ function AttemptCurve({ curve, verdict, riseStart, riseEnd }: JudgedAttempt) {
   return (
     <>
       <View style={[styles.rise, { left, width, backgroundColor }]}>
-        <Words as="small" tone="soft" centred allowFontScaling={false} style={styles.caption}>
+        <Words as="small" tone="soft" centred maxFontSizeMultiplier={1} style={styles.caption}>
           rise
         </Words>
       </View>
