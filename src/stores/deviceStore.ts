@@ -8,6 +8,8 @@ import type { AudioRoute, OutputKind } from '@/types/audio';
 interface DeviceState {
   route: AudioRoute;
   permission: MicrophonePermission;
+  /** While true, a `background` event may come from Android's permission dialog. */
+  isRequestingPermission: boolean;
 }
 
 /** Blocks DAF, as any output does that is not known to be headphones. */
@@ -18,13 +20,14 @@ export function createDeviceStore({ engine, microphone, presence }: Services) {
   const store = createStore<DeviceState>(() => ({
     route: UNKNOWN_ROUTE,
     permission: 'undetermined',
+    isRequestingPermission: false,
   }));
 
   function setRoute(route: AudioRoute) {
     if (!shallow(route, store.getState().route)) store.setState({ route });
   }
 
-  const untilActive = () =>
+  const waitUntilActive = () =>
     new Promise<void>((resolve) => {
       const stop = presence.onChange((state) => {
         if (state !== 'active') return;
@@ -32,6 +35,13 @@ export function createDeviceStore({ engine, microphone, presence }: Services) {
         resolve();
       });
     });
+
+  async function requestPermission() {
+    store.setState({ isRequestingPermission: true });
+    const permission = await microphone.request().catch(() => 'denied' as const);
+    if (presence.current() !== 'active') await waitUntilActive();
+    store.setState({ permission, isRequestingPermission: false });
+  }
 
   return {
     ...store,
@@ -50,14 +60,12 @@ export function createDeviceStore({ engine, microphone, presence }: Services) {
       store.setState({ permission: await microphone.read().catch(() => 'undetermined' as const) });
     },
 
-    /** Resolves with whether the microphone may be used, once the system's dialog has gone. */
+    /** Resolves with whether permission is granted, once the app is in the foreground. */
     async askForMicrophone() {
-      if (store.getState().permission === 'granted') return true;
-      const permission = await microphone.request().catch(() => 'denied' as const);
-      // Android reports its dialog as the background, which would end practice at once.
-      if (presence.current() !== 'active') await untilActive();
-      store.setState({ permission });
-      return permission === 'granted';
+      // A purchase can open an exercise while the store sheet still has the app in `background`.
+      if (presence.current() === 'background') await waitUntilActive();
+      if (store.getState().permission !== 'granted') await requestPermission();
+      return store.getState().permission === 'granted';
     },
   };
 }

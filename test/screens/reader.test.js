@@ -116,3 +116,30 @@ describe('with DAF', () => {
     expect(button('Pause')).toBeEnabled();
   });
 });
+
+describe('enabling DAF mid-session through the Android permission dialog', () => {
+  async function answerPermissionDialog(permission) {
+    const app = await launch(PATH, { unlocked: true, permission: 'undetermined' });
+    let resolveRequest;
+    app.services.microphone.request = () => new Promise((resolve) => (resolveRequest = resolve));
+    await press('Start');
+    await wait(8000);
+    await flip('DAF while reading');
+    await app.set({ presence: 'background' });
+    await wait(5000);
+    await app.happen(() => resolveRequest(permission));
+    await app.set({ presence: 'active', permission });
+    await wait(8000);
+    await press('Finish');
+  }
+
+  test('a grant continues the same session with DAF', async () => {
+    await answerPermissionDialog('granted');
+    expect(disk.log()).toMatchObject([{ durationSec: 16, dafWhileReading: true }]);
+  });
+
+  test('a denial continues the same session without DAF', async () => {
+    await answerPermissionDialog('denied');
+    expect(disk.log()).toMatchObject([{ durationSec: 16, dafWhileReading: false }]);
+  });
+});

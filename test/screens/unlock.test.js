@@ -132,3 +132,16 @@ test('a backup brings the log and settings, and neither unlock nor calibration',
   await openTab('Log');
   expect(screen.getAllByTestId('log-entry')).toHaveLength(1);
 });
+
+test('a purchased exercise opens the microphone only after the store sheet closes', async () => {
+  const app = await launch('onset');
+  await tap(screen.getByTestId('exercise-4'));
+  await wait(500);
+  await press(/^Buy/);
+  await app.set({ presence: 'background' });
+  await wait(500);
+  await wait(500);
+  expect(app.phone().engineOpen).toBe(false);
+  await app.set({ presence: 'active' });
+  expect(screen.getByText('Listening')).toBeOnTheScreen();
+});

@@ -42,10 +42,7 @@ export function useLine(mode: EngineMode, { onLost, onInput }: LineListeners) {
     line.hear(batch);
     onInput?.(batch);
   });
-  useLeaving((cause) => {
-    const underPermissionDialog = cause === 'background' && line.getState().status === 'asking';
-    if (!underPermissionDialog) line.close();
-  });
+  useLeaving(() => line.close());
 
   const obstacles: Obstacle[] = [
     ...(denied ? (['denied'] as const) : []),

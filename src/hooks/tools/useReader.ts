@@ -8,9 +8,10 @@ import type { ReadingText } from '@/types/content';
 import { useEcho } from '../audio/useEcho';
 import { usePacer } from '../practice/usePacer';
 import { usePractice, useSavedWith } from '../practice/usePractice';
-import { useSetting } from '../useStores';
+import { useSetting, useStores } from '../useStores';
 
 export function useReader(text: ReadingText) {
+  const { device } = useStores();
   const [wpm] = useSetting('readWpm');
   const [finished, setFinished] = useState(false);
   // `refused` is off, with the reason on show.
@@ -53,12 +54,20 @@ export function useReader(text: ReadingText) {
     practice.pause();
   }
 
+  async function openEchoMidSession() {
+    // The permission dialog covers the text, so the session pauses until it closes.
+    const needsPermission = device.getState().permission !== 'granted';
+    if (needsPermission) practice.pause();
+    const result = await echo.open();
+    if (result === 'refused') setDaf('refused');
+    if (needsPermission && result !== 'dropped') practice.run();
+  }
+
   async function switchDaf(on: boolean) {
     if (on && echo.blocked) return setDaf(daf === 'refused' ? 'off' : 'refused');
     setDaf(on ? 'on' : 'off');
     if (!on) return echo.close();
-    const reading = practice.getState().phase === 'running';
-    if (reading && (await echo.open()) === 'refused') setDaf('refused');
+    if (practice.getState().phase === 'running') await openEchoMidSession();
   }
 
   return {
