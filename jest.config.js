@@ -27,6 +27,6 @@ module.exports = {
       transformIgnorePatterns: ['/node_modules/(?!(cmu-pronouncing-dictionary|expo)/)'],
     },
     screens('ios', ['<rootDir>/test/screens/**/*.test.js']),
-    screens('android', ['<rootDir>/test/screens/{acceptance,navigation}.test.js']),
+    screens('android', ['<rootDir>/test/screens/{acceptance,accessibility,navigation}.test.js']),
   ],
 };

@@ -19,6 +19,11 @@ main [aria-hidden='true']:has(h1) {
   content-visibility: hidden;
 }
 
+/* Yoga's default flex-shrink is 0 and CSS's is 1, which would hide text overflow in rows. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+}
+
 .preview {
   color: var(--ink);
   font:

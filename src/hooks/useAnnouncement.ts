@@ -8,6 +8,6 @@ export function useAnnouncement(message: string) {
   const { cues } = useStores();
   const navigation = useNavigation();
   useEffect(() => {
-    if (navigation.isFocused()) cues.announce(message);
+    if (navigation.isFocused()) cues.announce(message, { queue: true });
   }, [cues, navigation, message]);
 }

@@ -11,6 +11,7 @@ export function useFrame() {
   const isTablet = Math.min(width, height) >= 600;
   const isCompact = height < 700;
   return {
+    width,
     isLandscape,
     isTablet,
     /** There is room for two columns. */

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { BottomFade, Icon, Tappable, Words } from '@/components/ui';
@@ -13,6 +13,8 @@ const TABS = [
 ] as const;
 
 const TAB_SHARE = 100 / TABS.length;
+// iOS maps the `tab` role to no accessibility trait.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function FloatingTabs({ state: { index }, navigation, insets }: BottomTabBarProps) {
   const { isDark, raised, edge, shade, daf } = usePalette();
@@ -36,7 +38,7 @@ export function FloatingTabs({ state: { index }, navigation, insets }: BottomTab
             return (
               <Tappable
                 key={name}
-                role="tab"
+                role={TAB_ROLE}
                 aria-label={name}
                 aria-selected={selected}
                 onPress={() => navigation.navigate(name)}

@@ -63,10 +63,11 @@ export function Navigator({ fromHome }: { fromHome: boolean }) {
         <Stack.Screen name="Reader" component={ReaderScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
+        {/* A native iOS modal would cover the toast and sit outside SafeAreaProvider. */}
         <Stack.Screen
           name="Unlock"
           component={UnlockScreen}
-          options={{ presentation: 'fullScreenModal' }}
+          options={{ animation: 'slide_from_bottom' }}
         />
       </Stack.Navigator>
     </NavigationContainer>

@@ -24,5 +24,6 @@ export interface Vibration {
 
 export interface Announcer {
   isScreenReaderOn(): boolean;
-  announce(message: string): void;
+  /** With `queue`, `message` waits for the current announcement instead of interrupting it. */
+  announce(message: string, options: { queue: boolean }): void;
 }

@@ -14,6 +14,7 @@ export function createCues({ vibration, announcer }: Services, settings: RecordS
   const soundFor = (ms: number) => {
     quietAt = Math.max(quietAt, performance.now() + ms);
   };
+  const getRemainingCueMs = () => Math.max(0, quietAt - performance.now());
 
   return {
     pulse(kind: 'beat' | 'touch') {
@@ -21,11 +22,12 @@ export function createCues({ vibration, announcer }: Services, settings: RecordS
       soundFor(PULSE_MS);
       if (settings.getState().value.vibrationOn) vibration.pulse(kind);
     },
-    announce(message: string) {
+    announce(message: string, { queue } = { queue: false }) {
       if (!announcer.isScreenReaderOn()) return;
-      soundFor(SPEECH_LEAD_MS + message.length * SPEECH_MS_A_LETTER);
-      announcer.announce(message);
+      const queueDelayMs = queue ? getRemainingCueMs() : 0;
+      soundFor(queueDelayMs + SPEECH_LEAD_MS + message.length * SPEECH_MS_A_LETTER);
+      announcer.announce(message, { queue });
     },
-    msUntilQuiet: () => Math.max(0, quietAt - performance.now()),
+    getRemainingCueMs,
   };
 }

@@ -91,6 +91,18 @@ for (const path of ['/daf', '/paced', '/read/not-the-usual']) {
   });
 }
 
+for (const [path, caption] of [
+  ['/read/not-the-usual', 'Level 1 · Everyday'],
+  ['/onset/soft-breath', 'Exercise 1 · Breath'],
+]) {
+  test(`a 200% caption keeps the timer of ${path} in the viewport`, async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await visit(page, path);
+    await page.getByText(caption).evaluate((element) => (element.style.zoom = 2));
+    await expect(page.getByRole('timer')).toBeInViewport({ ratio: 1 });
+  });
+}
+
 test('the Reader scrolls after the word, with Reduce Motion too', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await visit(page, '/read/ferry-in-the-fog');

@@ -63,8 +63,8 @@ describe('the microphone', () => {
     const { microphone, openSettings } = launch(ASK_AGAIN);
     openSettings.mockRejectedValue(new Error('no such page'));
     await microphone.request();
-    await microphone.openSettings();
 
+    await expect(microphone.openSettings()).rejects.toThrow('no such page');
     expect(await microphone.read()).toBe('denied');
   });
 });
@@ -134,7 +134,7 @@ describe('the announcer', () => {
     const AccessibilityInfo = {
       isScreenReaderEnabled,
       addEventListener: (name, listener) => (listeners[name] = listener),
-      announceForAccessibility: (message) => spoken.push(message),
+      announceForAccessibilityWithOptions: (...args) => spoken.push(args),
     };
     const announcer = load('announcer', { 'react-native': { AccessibilityInfo } });
     return { announcer, spoken, switchReader: listeners.screenReaderChanged };
@@ -143,9 +143,9 @@ describe('the announcer', () => {
   test('speaks through the screen reader and follows its switch', async () => {
     const { announcer, spoken, switchReader } = launch(async () => true);
     await settle();
-    announcer.announce('Paused');
+    announcer.announce('Paused', { queue: true });
 
-    expect(spoken).toEqual(['Paused']);
+    expect(spoken).toEqual([['Paused', { queue: true }]]);
     expect(announcer.isScreenReaderOn()).toBe(true);
     switchReader(false);
     expect(announcer.isScreenReaderOn()).toBe(false);

@@ -17,7 +17,7 @@ describe('DAF', () => {
     await calibrate();
     await press('Start', '150 ms');
     const nativeEvent = { actionName: 'increment' };
-    fireEvent(screen.getByRole('slider', { name: 'Level' }), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable', { name: 'Level' }), 'accessibilityAction', {
       nativeEvent,
     });
     await wait();

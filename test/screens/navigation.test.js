@@ -59,3 +59,17 @@ test('an unexpected error stops the sound, saves the session and offers a way ba
   await press('Go to Home');
   expectAt('Andante');
 });
+
+test('a widget tap closes an open dialog', async () => {
+  const app = await launch('settings');
+  await press(/^Backup/);
+  await app.follow('andante://home');
+  expect(screen.queryByText('What does not come back', { includeHiddenElements: true })).toBeNull();
+});
+
+test('Unlock is not a native modal, which would cover the toast', async () => {
+  await launch('unlock');
+  const nativeScreens = screen.UNSAFE_getAllByType('RNSScreen');
+  const unlockScreen = nativeScreens.find(({ props }) => props.screenId?.startsWith('Unlock'));
+  expect(unlockScreen.props.stackPresentation).toBe('push');
+});

@@ -80,7 +80,7 @@ test('one tap chooses a set with its rate, and both are remembered', async () =>
   await app.kill();
   await launch('paced');
   expect(button(/^Exercise: On the phone, 1 of/)).toBeOnTheScreen();
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 110 });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 110 });
 });
 
 test('a shorter set chosen while running begins at its start, and loops', async () => {

@@ -36,7 +36,8 @@ export async function press(...names) {
   for (const name of names) await tap(button(name));
 }
 
-export const openTab = (name) => tap(screen.getByRole('tab', { name }));
+/** The role is `button` on iOS and `tab` on Android. */
+export const openTab = (name) => tap(screen.getByRole(/^(button|tab)$/, { name }));
 export const flip = (name) => tap(screen.getByRole('switch', { name }));
 
 /** Opens the app at a link, on a scripted phone with the given state. */

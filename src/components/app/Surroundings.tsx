@@ -1,16 +1,18 @@
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { type ReactNode, useEffect, useState } from 'react';
-import { Dimensions, StyleSheet, useColorScheme } from 'react-native';
+import { Dimensions, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { FontScaleContext } from '@/hooks/useFontScale';
 import { FrameContext } from '@/hooks/useFrame';
 import { PaletteContext, PALETTES } from '@/theme';
 
 /** Tells the screens what they are shown in: the system's theme, the size and the safe area. */
 export function Surroundings({ children }: { children: ReactNode }) {
   const palette = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(() => Dimensions.get('window').width);
   const [height, setHeight] = useState(() => Dimensions.get('window').height);
 
@@ -30,7 +32,9 @@ export function Surroundings({ children }: { children: ReactNode }) {
       <StatusBar style="auto" />
       <SafeAreaProvider>
         <PaletteContext value={palette}>
-          <FrameContext value={{ width, height }}>{children}</FrameContext>
+          <FrameContext value={{ width, height }}>
+            <FontScaleContext value={fontScale}>{children}</FontScaleContext>
+          </FrameContext>
         </PaletteContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -23,10 +23,10 @@ export function OffsetControl({ offsetMs, onChange }: Props) {
         <Quantity value={signed(offsetMs)} unit="ms offset" />
       </Stepper>
       <Row spread>
-        <Words as="small" tone="soft">
+        <Words as="small" tone="soft" style={styles.caption}>
           Echo later
         </Words>
-        <Words as="small" tone="soft">
+        <Words as="small" tone="soft" style={styles.caption}>
           Echo sooner
         </Words>
       </Row>
@@ -35,6 +35,7 @@ export function OffsetControl({ offsetMs, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
+  caption: { flexShrink: 1 },
   pane: {
     gap: GAP.hair,
     paddingVertical: GAP.small,

@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TOOLS } from '@/components/practice/tools';
 import { Glow, IconDisc, Row, Tappable, useSurface, Words } from '@/components/ui';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useFrame } from '@/hooks/useFrame';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { Tool } from '@/lib/records';
@@ -43,7 +44,7 @@ function ToolCard({ tool }: { tool: Tool }) {
 
 export function ToolCards() {
   // Large text needs the whole width for a word.
-  const pair = [styles.cards, useWindowDimensions().fontScale < 1.4 && styles.abreast];
+  const pair = [styles.cards, useFontScale() < 1.4 && styles.abreast];
   return (
     <View style={styles.cards}>
       <View style={pair}>

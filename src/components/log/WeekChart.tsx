@@ -20,6 +20,7 @@ const LEAST_TOP_MINUTES = 10;
 function DayBar({ day, height, isToday }: { day: DayTotal; height: number; isToday: boolean }) {
   const id = useId();
   const { daf, paced } = usePalette();
+  const frameWidth = useFrame().width;
   const noon = noonOf(day.localDate);
   const spoken =
     day.practised && day.minutes === 0 ? 'under a minute' : counted(day.minutes, 'minute');
@@ -35,7 +36,8 @@ function DayBar({ day, height, isToday }: { day: DayTotal; height: number; isTod
       <Words {...label} maxFontSizeMultiplier={1.2}>
         {day.minutes}
       </Words>
-      <Svg width="76%" height={height}>
+      {/* Native SVG caches a percentage-width Rect across resizes, so the key remounts it. */}
+      <Svg key={frameWidth} width="76%" height={height}>
         <Defs>
           <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
             <Stop offset={0} stopColor={daf} />

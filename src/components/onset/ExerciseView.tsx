@@ -29,7 +29,7 @@ export function ExerciseView({ exercise, onLeave }: { exercise: Exercise; onLeav
         status={
           <>
             <Row spread>
-              <Words as="caps" tone="soft">
+              <Words as="caps" tone="soft" style={styles.caption}>
                 Exercise {order} · {STAGE_NAMES[stage]}
               </Words>
               <ElapsedTime practice={practice} />
@@ -71,5 +71,6 @@ export function ExerciseView({ exercise, onLeave }: { exercise: Exercise; onLeav
 }
 
 const styles = StyleSheet.create({
+  caption: { flexShrink: 1 },
   prompt: { flexGrow: 1, justifyContent: 'center' },
 });

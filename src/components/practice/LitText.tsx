@@ -1,8 +1,9 @@
 import { type ReactNode, useDeferredValue, useRef } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { BottomFade } from '@/components/ui';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { Script } from '@/lib/pace/script';
 import { GAP, LETTERING } from '@/theme';
 
@@ -30,7 +31,7 @@ export function LitText({ script, paragraphs, centred, style, children, ...light
   const viewHeight = useRef(0);
   const litLine = useRef(0);
   const reducedMotion = useReducedMotion();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const em = LETTERING[lighting.as].fontSize * lighting.scale * Math.min(2, fontScale);
   const mountedParagraphCount = useDeferredValue(paragraphs.length, INITIAL_PARAGRAPH_COUNT);
 

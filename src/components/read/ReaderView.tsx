@@ -50,7 +50,7 @@ export function ReaderView({ text, onLeave }: { text: ReadingText; onLeave(): vo
             <Row>
               <View style={styles.progress}>
                 <Row spread>
-                  <Words as="caps" tone="soft">
+                  <Words as="caps" tone="soft" style={styles.caption}>
                     {finished ? 'Finished' : levelAndTopic(text)}
                   </Words>
                   <ElapsedTime practice={practice} />
@@ -123,6 +123,7 @@ export function ReaderView({ text, onLeave }: { text: ReadingText; onLeave(): vo
 
 const styles = StyleSheet.create({
   progress: { flex: 1, gap: GAP.small },
+  caption: { flexShrink: 1 },
   // About 60 characters a line.
   text: { flexGrow: 1, minHeight: 130, width: '100%', maxWidth: 760, alignSelf: 'center' },
 });

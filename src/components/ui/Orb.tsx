@@ -67,10 +67,10 @@ export function Orb({ face, swell }: Props) {
           <Icon name={face.icon} size={size * 0.32} />
         ) : (
           <>
-            <Words as="figure" scale={size / 124} allowFontScaling={false} testID={face.testID}>
+            <Words as="figure" scale={size / 124} maxFontSizeMultiplier={1} testID={face.testID}>
               {face.value}
             </Words>
-            <Words as="caps" scale={size < 110 ? 0.8 : 1} allowFontScaling={false}>
+            <Words as="caps" scale={size < 110 ? 0.8 : 1} maxFontSizeMultiplier={1}>
               {face.unit}
             </Words>
           </>

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -13,6 +14,10 @@ export interface OverlayProps {
 /** The system's modal, which holds focus, gives it back, and closes on Back or Escape. */
 export function Overlay({ title, onClose, children }: OverlayProps) {
   const { scrim } = usePalette();
+  const navigation = useNavigation();
+  // A deep link changes the screen, but a native modal would stay on top of the new one.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
+
   return (
     <Modal
       transparent

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '@/hooks/useFontScale';
 import type { Lettering, Tone } from '@/theme';
 
 import { Words } from './Words';
@@ -14,12 +15,14 @@ interface Props {
 
 /** A large number with its unit beside it. */
 export function Quantity({ value, unit, as = 'title', ...rest }: Props) {
+  // Yoga's rounding can wrap a row that fits exactly, so only enlarged text may wrap.
+  const canWrap = useFontScale() > 1;
   return (
-    <View accessible style={styles.quantity}>
+    <View accessible style={[styles.quantity, canWrap && styles.wrap]}>
       <Words as={as} {...rest}>
         {value}
       </Words>
-      <Words as="strong" tone="soft">
+      <Words as="strong" tone="soft" style={styles.unit}>
         {unit}
       </Words>
     </View>
@@ -29,9 +32,10 @@ export function Quantity({ value, unit, as = 'title', ...rest }: Props) {
 const styles = StyleSheet.create({
   quantity: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     flexShrink: 1,
     alignItems: 'baseline',
     columnGap: 6,
   },
+  wrap: { flexWrap: 'wrap' },
+  unit: { flexShrink: 1 },
 });

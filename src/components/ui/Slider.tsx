@@ -61,7 +61,8 @@ export function Slider({ label, unit, value, range, grain, onChange }: Props) {
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // role="slider" does not set the iOS adjustable trait.
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label={label}
         aria-disabled={span === 0}

@@ -35,7 +35,8 @@ export function Toast() {
 
   useEffect(() => {
     if (!toast) return;
-    cues.announce(toast.action ? `${toast.text}. ${toast.action.label} is available` : toast.text);
+    const message = toast.action ? `${toast.text}. ${toast.action.label} is available` : toast.text;
+    cues.announce(message, { queue: true });
     const timer = setTimeout(toasts.dismiss, toast.action ? DECIDING_MS : READING_MS);
     return () => clearTimeout(timer);
   }, [toast, toasts, cues]);

@@ -1,11 +1,12 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
+import { useFontScale } from '@/hooks/useFontScale';
 import { LETTERING, type Lettering, type Tone, useTone } from '@/theme';
 
 /** Large system text doubles reading sizes; display sizes stop here, or whole words would not fit. */
 const LARGEST_SCALED_SIZE = 48;
 
-interface Props extends TextProps {
+interface Props extends Omit<TextProps, 'allowFontScaling'> {
   as?: Lettering;
   tone?: Tone;
   centred?: boolean;
@@ -18,14 +19,22 @@ export function Words(props: Props) {
   const { as = 'body', tone = 'ink', centred, tabular, scale = 1, style, ...rest } = props;
   const color = useTone(tone);
   const { fontSize, lineHeight } = LETTERING[as];
+  const maxMultiplier =
+    props.maxFontSizeMultiplier ?? Math.max(1, LARGEST_SCALED_SIZE / (fontSize * scale));
+  // Android applies maxFontSizeMultiplier to fontSize but not lineHeight, so both are capped here.
+  const isCapped = useFontScale() >= maxMultiplier;
+  const sizeFactor = isCapped ? scale * maxMultiplier : scale;
   return (
     <Text
-      maxFontSizeMultiplier={Math.max(1, LARGEST_SCALED_SIZE / (fontSize * scale))}
       {...rest}
+      allowFontScaling={!isCapped}
       style={[
         styles[as],
         { color },
-        scale !== 1 && { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
+        sizeFactor !== 1 && {
+          fontSize: fontSize * sizeFactor,
+          lineHeight: lineHeight * sizeFactor,
+        },
         centred && styles.centred,
         tabular && styles.tabular,
         style,

@@ -28,7 +28,8 @@ export function useOnsetMeter(stage: OnsetStage, onOutcome: (outcome: OnsetOutco
   function hear({ samples, sampleRate }: InputBatch) {
     const listener = detector.current ?? new OnsetDetector(stage, sampleRate);
     detector.current = listener;
-    if (cues.msUntilQuiet() > 0) listener.holdOff(cues.msUntilQuiet());
+    const remainingCueMs = cues.getRemainingCueMs();
+    if (remainingCueMs > 0) listener.holdOff(remainingCueMs);
 
     const { levels, outcomes } = listener.push(samples);
     history.append(levels);

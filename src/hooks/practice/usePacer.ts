@@ -31,27 +31,26 @@ export function usePacer(options: PacerOptions) {
   const [place] = useState<PlaceStore>(() => createStore(() => BEGINNING));
   const [jumps, noteJump] = useReducer((count: number) => count + 1, 0);
 
-  function land(next: Place, beat: Beat) {
-    place.setState(next);
+  function emitBeat(position: Place, beat: Beat, { isFirstBeat }: { isFirstBeat: boolean }) {
+    place.setState(position);
     onBeat?.(beat);
-    const spoken = narration(next, script, perMinute);
-    if (spoken) cues.announce(spoken);
+    const message = narration(position, script, perMinute);
+    // The first beat must not interrupt the "Started" or "Resumed" announcement.
+    if (message) cues.announce(message, { queue: isFirstBeat });
     return beat;
   }
 
-  const begin = useEffectEvent(() =>
-    land(
-      { ...place.getState(), wait: breathes ? COUNT_IN_BEATS : 0 },
-      beatAt(performance.now(), perMinute),
-    ),
-  );
+  const emitFirstBeat = useEffectEvent(() => {
+    const position = { ...place.getState(), wait: breathes ? COUNT_IN_BEATS : 0 };
+    return emitBeat(position, beatAt(performance.now(), perMinute), { isFirstBeat: true });
+  });
 
   /** The beat now under way, or null after the last. */
   const follow = useEffectEvent((current: Beat) => {
     const beat = nextBeat(current, performance.now(), perMinute);
     if (!beat) return current;
     const next = nextPlace(place.getState(), script, { loops: !onEnd, breathes });
-    if (next) return land(next, beat);
+    if (next) return emitBeat(next, beat, { isFirstBeat: false });
     onEnd?.();
     return null;
   });
@@ -63,7 +62,7 @@ export function usePacer(options: PacerOptions) {
       if (!beat) return;
       timer = setTimeout(() => waitOut(follow(beat)), Math.ceil(beat.endsAt - performance.now()));
     };
-    waitOut(begin());
+    waitOut(emitFirstBeat());
     return () => clearTimeout(timer);
     // A jump starts the clock again, so that the unit jumped to gets a whole beat.
   }, [running, jumps]);
