@@ -32,7 +32,7 @@ export function CurrentSentence({ script, place, lit }: Props) {
       paragraphs={[[index]]}
       place={place}
       lit={lit}
-      style={{ flexGrow: 1, minHeight: 180 * size }}
+      minHeight={180 * size}
     >
       {next && (
         <Words

@@ -22,10 +22,10 @@ export function SetPicker({ set, place, onPress }: Props) {
       onPress={onPress}
       style={[styles.picker, surface]}
     >
-      <Words as="strong" numberOfLines={1} style={styles.title}>
+      <Words as="strong" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
         {set.title}
       </Words>
-      <Words as="smallStrong" tone="soft" tabular>
+      <Words as="smallStrong" tone="soft" tabular maxFontSizeMultiplier={1.2}>
         {position}
       </Words>
       <Icon name="chevron-down" size={16} />

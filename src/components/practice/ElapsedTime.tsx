@@ -6,7 +6,13 @@ import type { PracticeStore } from '@/stores/practiceStore';
 export function ElapsedTime({ practice }: { practice: PracticeStore }) {
   const seconds = useElapsedSeconds(practice);
   return (
-    <Words as="subheading" tone={seconds > 0 ? 'ink' : 'soft'} role="timer" tabular>
+    <Words
+      as="subheading"
+      tone={seconds > 0 ? 'ink' : 'soft'}
+      role="timer"
+      tabular
+      maxFontSizeMultiplier={1.4}
+    >
       {clockFace(seconds)}
     </Words>
   );

@@ -13,26 +13,30 @@ import { type Lighting, LitSentence } from './LitSentence';
 const EYE_LINE = 0.4;
 /** Fills a phone's viewport. Later paragraphs mount in a deferred render. */
 const INITIAL_PARAGRAPH_COUNT = 2;
+const MAX_FONT_SCALE = 2;
 
 interface Props extends Lighting {
   script: Script;
   /** The sentences to show, by index. */
   paragraphs: number[][];
   centred?: boolean;
-  style: ViewStyle;
+  /** At font scale 1. It grows with the font scale, so the visible line count stays the same. */
+  minHeight: number;
+  style?: ViewStyle;
   /** Shown after the text. */
   children?: ReactNode;
 }
 
 /** Text with one syllable or word lit, which scrolls to follow the light. */
-export function LitText({ script, paragraphs, centred, style, children, ...lighting }: Props) {
+export function LitText(props: Props) {
+  const { script, paragraphs, centred, minHeight, style, children, ...lighting } = props;
   const scroller = useRef<ScrollView>(null);
   const page = useRef<View>(null);
   const viewHeight = useRef(0);
   const litLine = useRef(0);
   const reducedMotion = useReducedMotion();
-  const fontScale = useFontScale();
-  const em = LETTERING[lighting.as].fontSize * lighting.scale * Math.min(2, fontScale);
+  const fontScale = Math.min(MAX_FONT_SCALE, useFontScale());
+  const em = LETTERING[lighting.as].fontSize * lighting.scale * fontScale;
   const mountedParagraphCount = useDeferredValue(paragraphs.length, INITIAL_PARAGRAPH_COUNT);
 
   function follow(spot: View) {
@@ -46,7 +50,7 @@ export function LitText({ script, paragraphs, centred, style, children, ...light
   }
 
   return (
-    <View style={style}>
+    <View style={[styles.container, { minHeight: minHeight * fontScale }, style]}>
       <ScrollView
         ref={scroller}
         tabIndex={0}
@@ -92,6 +96,7 @@ export function LitText({ script, paragraphs, centred, style, children, ...light
 }
 
 const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
   // Out of the flow, so that a long text does not stretch its parent; wider, for the light's edge.
   scroller: { position: 'absolute', top: 0, bottom: 0, left: -GAP.small, right: -GAP.small },
   page: { paddingHorizontal: GAP.small },

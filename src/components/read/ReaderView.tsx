@@ -76,6 +76,7 @@ export function ReaderView({ text, onLeave }: { text: ReadingText; onLeave(): vo
             place={place}
             lit={underWay}
             onPick={reader.goTo}
+            minHeight={130}
             style={styles.text}
           />
         }
@@ -125,5 +126,5 @@ const styles = StyleSheet.create({
   progress: { flex: 1, gap: GAP.small },
   caption: { flexShrink: 1 },
   // About 60 characters a line.
-  text: { flexGrow: 1, minHeight: 130, width: '100%', maxWidth: 760, alignSelf: 'center' },
+  text: { width: '100%', maxWidth: 760, alignSelf: 'center' },
 });
