@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 
 import { LitText } from '@/components/practice/LitText';
@@ -18,7 +19,8 @@ interface Props {
 export function CurrentSentence({ script, place, lit }: Props) {
   const { isCompact, isTablet } = useFrame();
   const index = useStore(place, (now) => now.sentence);
-  const next = script[(index + 1) % script.length];
+  // Deferred, so that the beat's render contains only the highlighted sentence.
+  const next = useDeferredValue(script[(index + 1) % script.length]);
   const isLong = (script[index]?.text.length ?? 0) > LONG_SENTENCE_LETTERS;
   const size = isCompact ? 0.72 : isTablet ? 1.15 : 0.96;
 

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -14,7 +15,9 @@ interface Props {
 
 export function SetPicker({ set, place, onPress }: Props) {
   const surface = useSurface();
-  const position = `${useStore(place, (now) => now.sentence) + 1} of ${set.sentences.length}`;
+  // Deferred, so that the counter does not delay the first highlight of a sentence.
+  const sentenceIndex = useDeferredValue(useStore(place, (state) => state.sentence));
+  const position = `${sentenceIndex + 1} of ${set.sentences.length}`;
 
   return (
     <Tappable
