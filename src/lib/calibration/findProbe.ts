@@ -7,8 +7,10 @@ export const LISTEN_SEC = 0.5 + PROBE_SEC;
 // The peak's power over the mean around it. Steady noise reaches about 10 by chance.
 const CLEAR_PROMINENCE = 22;
 const FAINT_PROMINENCE = 14;
-// The probe's match is a spike. A ringing knock's is a hill, already high just before its top.
-const MIN_STEEPNESS = 7;
+// Peak power over the mean of the preceding 2 ms. A probe at 0 dB SNR gives 60 or more, and a
+// knock, whose correlation peak is broad, rarely exceeds 15.
+const CLEAR_STEEPNESS = 30;
+const FAINT_STEEPNESS = 7;
 
 export type ProbeMiss = 'silent' | 'missing' | 'weak';
 
@@ -31,6 +33,7 @@ export function findProbe(heard: Float32Array, sampleRate: number): number | Pro
 
   const steepness = beside(0) / meanBetween(-2, -0.6);
   const prominence = (2 * beside(0)) / (meanBetween(-20, -0.6) + meanBetween(0.6, 20));
-  if (!(steepness >= MIN_STEEPNESS && prominence >= FAINT_PROMINENCE)) return 'missing';
-  return prominence < CLEAR_PROMINENCE ? 'weak' : peak * lagMs;
+  if (!(steepness >= FAINT_STEEPNESS && prominence >= FAINT_PROMINENCE)) return 'missing';
+  if (steepness < CLEAR_STEEPNESS || prominence < CLEAR_PROMINENCE) return 'weak';
+  return peak * lagMs;
 }
