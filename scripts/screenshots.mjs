@@ -1,9 +1,6 @@
 // Captures docs/screenshots/*.png from the built preview.
-import { chromium } from '@playwright/test';
-
+import { withPreview } from '../bench/support/preview.mjs';
 import { SCENES, stage } from '../test/browser/scenes.mjs';
-import { systemChromium } from './chromium.mjs';
-import { servePreview } from './servePreview.mjs';
 
 const OUTPUT_DIRECTORY = 'docs/screenshots';
 const ANIMATION_DURATION_MS = 700;
@@ -28,20 +25,18 @@ const MONTAGES = [
   },
 ];
 
-async function captureScene(context, sceneName) {
-  const page = await context.newPage();
+async function captureScene(page, sceneName, { viewport, colorScheme }) {
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
   await stage(page, SCENES[sceneName]);
   await page.waitForTimeout(ANIMATION_DURATION_MS);
-  const png = await page.screenshot();
-  await page.close();
-  return png;
+  return page.screenshot();
 }
 
-async function writeMontage(context, pngs, path) {
+async function writeMontage(page, pngs, path) {
   const imageTags = pngs.map(
     (png) => `<img src="data:image/png;base64,${png.toString('base64')}">`,
   );
-  const page = await context.newPage();
   await page.setContent(`
     <style>
       main { display: flex; gap: 16px; width: max-content }
@@ -51,16 +46,10 @@ async function writeMontage(context, pngs, path) {
   await page.locator('main').screenshot({ path, omitBackground: true });
 }
 
-const preview = await servePreview();
-const browser = await chromium.launch(systemChromium());
-try {
-  for (const { fileName, pageOptions, sceneNames } of MONTAGES) {
-    const context = await browser.newContext({ baseURL: preview.url, ...pageOptions });
-    const pngs = [];
-    for (const sceneName of sceneNames) pngs.push(await captureScene(context, sceneName));
-    await writeMontage(context, pngs, `${OUTPUT_DIRECTORY}/${fileName}`);
+for (const { fileName, pageOptions, sceneNames } of MONTAGES) {
+  const pngs = [];
+  for (const sceneName of sceneNames) {
+    pngs.push(await withPreview((page) => captureScene(page, sceneName, pageOptions)));
   }
-} finally {
-  await browser.close();
-  preview.close();
+  await withPreview((page) => writeMontage(page, pngs, `${OUTPUT_DIRECTORY}/${fileName}`));
 }
