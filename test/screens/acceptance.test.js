@@ -111,9 +111,11 @@ test('acceptance 9: Restore after a reinstall opens every exercise and text', as
   await wait(500);
   await openTab('Home');
   await press(/^Easy onset/);
+  let openedCount = 0;
   for (const { order, coaching } of EXERCISES) {
     await tap(screen.getByTestId(`exercise-${order}`));
     expect(screen.getByText(coaching)).toBeOnTheScreen();
+    openedCount++;
     await press('Finish');
   }
   await press('Back', /^Read aloud/);
@@ -122,11 +124,13 @@ test('acceptance 9: Restore after a reinstall opens every exercise and text', as
     for (const { title, syllables } of TEXTS.filter((text) => text.level === level)) {
       await tap(screen.getByText(title));
       expect(screen.getAllByLabelText(syllables[0].join(''))[0]).toBeOnTheScreen();
+      openedCount++;
       await press('Finish');
     }
   }
   expect(EXERCISES).toHaveLength(12);
   expect(TEXTS).toHaveLength(30);
+  expect(openedCount).toBe(42);
 });
 
 test('acceptance 10: the streak runs on from yesterday, and the widget follows', async () => {
