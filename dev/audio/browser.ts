@@ -1,3 +1,5 @@
+import type { StreamOptions } from '@/services/DelayEngine';
+
 import { createEchoNodes, createLimiter, FADE_OUT_SEC } from './echoNodes';
 import type { Stream, StreamEvents } from './engine';
 
@@ -26,7 +28,10 @@ function createContextFor(microphone: MediaStream) {
 }
 
 /** The real microphone through Web Audio, on one graph for calibration, DAF and listening. */
-export async function openBrowserStream({ onInput, onFault }: StreamEvents): Promise<Stream> {
+export async function openBrowserStream(
+  _options: StreamOptions,
+  { onInput, onFault }: StreamEvents,
+): Promise<Stream> {
   const microphone = await openMicrophone();
   const context = createContextFor(microphone);
   const { sampleRate } = context;
@@ -54,7 +59,7 @@ export async function openBrowserStream({ onInput, onFault }: StreamEvents): Pro
 
   return {
     sampleRate,
-    setEcho: echo.set,
+    setOutputConfig: echo.set,
     play: (samples) =>
       new Promise((resolve) => {
         onPlayed = resolve;

@@ -1,4 +1,4 @@
-import type { Echo } from '@/services/DelayEngine';
+import type { OutputConfig } from '@/lib/audio/outputConfig';
 
 const CROSSFADE_SEC = 0.04;
 const FADE_IN_SEC = 0.5;
@@ -52,7 +52,7 @@ export function createEchoNodes(context: AudioContext, source: AudioNode, target
   }
 
   return {
-    set({ bufferMs, gainDb }: Echo) {
+    set({ bufferMs, gainDb }: OutputConfig) {
       if (heardMs === null) glide(fader, 1, FADE_IN_SEC);
       glide(level, 10 ** (gainDb / 20), CROSSFADE_SEC);
       wantedMs = bufferMs;

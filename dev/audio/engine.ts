@@ -1,23 +1,24 @@
 import { isHeadphones } from '@/lib/route';
-import type { DelayEngine, EngineFault, OpenResult } from '@/services/DelayEngine';
-import type { AudioRoute, InputBatch } from '@/types/audio';
+import type { DelayEngine, EngineFault, OpenResult, StreamOptions } from '@/services/DelayEngine';
+import type { AudioRoute, InputBatch, StreamPosition } from '@/types/audio';
 
 import type { Phone } from '../phone';
 import { createSignal } from '../signal';
 
 /** One opening of a microphone and an output. */
-export interface Stream extends Pick<DelayEngine, 'setEcho' | 'play' | 'close'> {
+export interface Stream extends Pick<DelayEngine, 'setOutputConfig' | 'play' | 'close'> {
   sampleRate: number;
 }
 
 export interface StreamEvents {
   onInput(batch: InputBatch): void;
+  onPosition(position: StreamPosition): void;
   onFault(fault: EngineFault): void;
 }
 
 export interface Hardware {
   askPermission(): Promise<boolean>;
-  openStream(events: StreamEvents): Promise<Stream>;
+  openStream(options: StreamOptions, events: StreamEvents): Promise<Stream>;
   /** Awaited before any sound, for hardware that cannot see its own route. */
   confirmRoute?(): Promise<void>;
 }
@@ -25,6 +26,7 @@ export interface Hardware {
 /** What a phone's shell does around its streams: routes, refusals and closing by itself. */
 export function createEngine(phone: Phone, hardware: Hardware) {
   const inputs = createSignal<InputBatch>();
+  const positions = createSignal<StreamPosition>();
   const faults = createSignal<EngineFault>();
   let current: { duplex: boolean; stream?: Stream } | null = null;
 
@@ -52,17 +54,19 @@ export function createEngine(phone: Phone, hardware: Hardware) {
   phone.onChangeOf('presence')((presence) => presence === 'background' && fail('background'));
 
   const engine: DelayEngine = {
+    supportsMmap: true,
+    onPosition: positions.subscribe,
     getRoute: async () => route(),
     onRouteChange: (listener) => phone.onChangeOf('route')(() => listener(route())),
     onFault: faults.subscribe,
     onInput: inputs.subscribe,
     close,
-    setEcho: (echo) => output()?.setEcho(echo),
+    setOutputConfig: (config) => output()?.setOutputConfig(config),
     play: async (samples) => output()?.play(samples) ?? null,
 
-    async open(mode): Promise<OpenResult> {
+    async open(options): Promise<OpenResult> {
       void close();
-      const opening: NonNullable<typeof current> = { duplex: mode === 'duplex' };
+      const opening: NonNullable<typeof current> = { duplex: options.mode === 'duplex' };
       const isCurrent = () => current === opening;
       const misrouted = () => opening.duplex && !isHeadphones(route().output);
       current = opening;
@@ -70,7 +74,8 @@ export function createEngine(phone: Phone, hardware: Hardware) {
       if (misrouted()) return { opened: false, fault: 'route' };
 
       const stream = await hardware
-        .openStream({
+        .openStream(options, {
+          onPosition: (position) => isCurrent() && positions.emit(position),
           onInput: (batch) => isCurrent() && inputs.emit(batch),
           onFault: (fault) => isCurrent() && fail(fault),
         })

@@ -17,7 +17,7 @@ export function simulatedHardware(phone: Phone): Hardware {
   return {
     askPermission: async () => true,
 
-    async openStream({ onInput }) {
+    async openStream(_options, { onInput }) {
       const openedAt = performance.now();
       let frame = 0;
       let echoing = false;
@@ -52,7 +52,7 @@ export function simulatedHardware(phone: Phone): Hardware {
 
       return {
         sampleRate: SAMPLE_RATE,
-        setEcho() {
+        setOutputConfig() {
           echoing = true;
         },
         async play(samples) {

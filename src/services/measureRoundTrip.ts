@@ -82,7 +82,11 @@ export async function measureRoundTrip(
     let misses = 0;
     while (readings.length < READINGS_NEEDED) {
       // Each opening has a slightly different round trip, so every reading gets its own.
-      const opening = await engine.open('duplex');
+      const opening = await engine.open({
+        mode: 'duplex',
+        useBuiltInMicrophone: false,
+        allowMmap: true,
+      });
       if (signal.aborted) return fail('cancelled');
       if (!opening.opened) return fail(opening.fault);
       const capture = await captureProbe(engine, opening.sampleRate, signal);

@@ -50,7 +50,7 @@ export function createLineStore(engine: DelayEngine, device: DeviceStore, mode: 
     if (!allowed) return refuse(null);
 
     setState({ status: 'opening' });
-    const result = await engine.open(mode);
+    const result = await engine.open({ mode, useBuiltInMicrophone: false, allowMmap: true });
     if (closings !== closingsBefore) return 'dropped';
     if (!result.opened) return refuse(result.fault);
     setState({ status: 'open' });

@@ -6,6 +6,7 @@ export type OutputKind = HeadphoneKind | 'bluetooth' | 'speaker' | 'other';
 /** Where sound would go and come from right now, whatever else is paired. */
 export interface AudioRoute {
   output: OutputKind;
+  /** The default input, whatever `StreamOptions.useBuiltInMicrophone` selects. */
   input: 'built-in' | 'external';
   /** The system's name for the output. It is the same whether or not the engine is open. */
   outputName: string;
@@ -19,4 +20,12 @@ export interface InputBatch {
   sampleRate: number;
   /** Short reads, under-runs and backlog cuts since the engine opened. */
   glitches: number;
+}
+
+export interface StreamPosition {
+  /** Frames that the core has rendered since the engine opened. */
+  frame: number;
+  sampleRate: number;
+  /** The system's estimate of the time from rendering a frame to hearing it, or 0 if unknown. */
+  outputLatencyMs: number;
 }

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { DEFAULT_OUTPUT_CONFIG } from '@/lib/audio/outputConfig';
 import { type Latency, planDelay } from '@/lib/delay';
 import { isHeadphones, wasMeasuredOn } from '@/lib/route';
 import { useServices } from '@/services/Services';
@@ -22,7 +23,7 @@ export function useEcho(listeners: LineListeners, trial?: Latency) {
   const isOpen = line.status === 'open';
 
   useEffect(() => {
-    if (isOpen) engine.setEcho({ bufferMs, gainDb });
+    if (isOpen) engine.setOutputConfig({ ...DEFAULT_OUTPUT_CONFIG, bufferMs, gainDb });
   }, [engine, isOpen, bufferMs, gainDb]);
 
   return { ...line, plan, calibrated: profile !== undefined && wasMeasuredOn(profile, route) };

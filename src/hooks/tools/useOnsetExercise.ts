@@ -29,7 +29,7 @@ export function useOnsetExercise({ id, stage, prompts }: Exercise) {
     if (!('riseMs' in latest)) return;
     setCounts((before) => ({ ...before, [latest.verdict]: before[latest.verdict] + 1 }));
   });
-  const line = useLine('listen', { onLost: practice.end, onInput: meter.hear });
+  const line = useLine('input', { onLost: practice.end, onInput: meter.hear });
 
   function listen() {
     void line.open().then((result) => {
