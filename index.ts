@@ -7,8 +7,9 @@ import type { Services } from '@/services/Services';
 import { billing } from './modules/billing';
 import { delayEngine } from './modules/delay-engine';
 import { announcer } from './modules/device/announcer';
+import { clock } from './modules/device/clock';
 import { microphone } from './modules/device/microphone';
-import { presence } from './modules/device/presence';
+import { appLifecycle } from './modules/device/appLifecycle';
 import { vibration } from './modules/device/vibration';
 import { installMarker } from './modules/install-marker';
 import { streakWidget } from './modules/streak-widget';
@@ -16,9 +17,10 @@ import { streakWidget } from './modules/streak-widget';
 const services: Services = {
   engine: delayEngine,
   microphone,
-  presence,
+  appLifecycle,
   vibration,
   announcer,
+  clock,
   billing,
   widget: streakWidget,
   installMarker,

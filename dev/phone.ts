@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import type { MicrophonePermission, Presence } from '@/services/device';
+import type { MicrophonePermission, LifecycleState } from '@/services/device';
 import type { OutputKind } from '@/types/audio';
 import type { Subscribe } from '@/types/subscription';
 import type { WidgetSnapshot } from '@/types/widget';
@@ -14,8 +14,13 @@ export interface PhoneState {
   route: OutputKind;
   outputName: string;
   permission: MicrophonePermission;
-  presence: Presence;
+  appLifecycle: LifecycleState;
   screenReader: boolean;
+  platform: 'ios' | 'android';
+  hasVibrator: boolean;
+  /** Null follows the host's time zone. */
+  utcOffsetMinutes: number | null;
+  uses24HourClock: boolean;
 
   latencyMs: number;
   earbudAtMicrophone: boolean;
@@ -43,8 +48,12 @@ export function createPhone(initial: Partial<PhoneState> = {}) {
     route: 'wired',
     outputName: 'Preview',
     permission: 'granted',
-    presence: 'active',
+    appLifecycle: 'active',
     screenReader: false,
+    platform: 'ios',
+    hasVibrator: true,
+    utcOffsetMinutes: null,
+    uses24HourClock: true,
     latencyMs: 18,
     earbudAtMicrophone: true,
     microphoneTaken: false,

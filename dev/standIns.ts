@@ -12,6 +12,7 @@ export function createStandIns(phone: Phone, hardware: Hardware = simulatedHardw
     engine: createEngine(phone, hardware),
     billing: createBilling(phone),
     microphone: {
+      canRequestAfterDenial: getState().platform === 'android',
       read: async () => getState().permission,
       async request() {
         if (getState().permission === 'undetermined') {
@@ -21,20 +22,31 @@ export function createStandIns(phone: Phone, hardware: Hardware = simulatedHardw
       },
       // As if the person went to the system's settings, reset the permission and came back.
       async openSettings() {
-        setState({ presence: 'background' });
-        setState({ presence: 'active', permission: 'undetermined' });
+        setState({ appLifecycle: 'background' });
+        setState({ appLifecycle: 'active', permission: 'undetermined' });
       },
     },
-    presence: { current: () => getState().presence, onChange: phone.onChangeOf('presence') },
+    appLifecycle: {
+      current: () => getState().appLifecycle,
+      onChange: phone.onChangeOf('appLifecycle'),
+    },
     vibration: {
+      isSupported: getState().hasVibrator,
       pulse(kind) {
         if (kind === 'beat')
           setState({ vibrations: [...getState().vibrations, performance.now()] });
       },
     },
     announcer: {
+      canInterrupt: getState().platform === 'ios',
+      onScreenReaderChange: phone.onChangeOf('screenReader'),
       isScreenReaderOn: () => getState().screenReader,
       announce: (message) => setState({ announcements: [...getState().announcements, message] }),
+    },
+    clock: {
+      getUtcOffsetMinutes: (epochMs) =>
+        getState().utcOffsetMinutes ?? -new Date(epochMs).getTimezoneOffset(),
+      uses24HourClock: () => getState().uses24HourClock,
     },
     widget: { update: async (widget) => setState({ widget }) },
     installMarker: {

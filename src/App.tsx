@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { Surroundings } from '@/components/app/Surroundings';
+import { AppProviders } from '@/components/app/AppProviders';
 import { Toast } from '@/components/ui';
 import { useStartUp } from '@/hooks/app/useStartUp';
-import { useStayCurrent } from '@/hooks/app/useStayCurrent';
+import { useSystemSync } from '@/hooks/app/useSystemSync';
 import { StoresContext } from '@/hooks/useStores';
 import { Navigator } from '@/navigation/Navigator';
 import { ErrorScreen } from '@/screens/ErrorScreen';
@@ -14,15 +14,15 @@ import { createStores } from '@/stores/stores';
 function Screens() {
   const ready = useStartUp();
   const [recovered, setRecovered] = useState(false);
-  useStayCurrent();
+  useSystemSync();
 
   return (
-    <Surroundings>
+    <AppProviders>
       <ErrorBoundary FallbackComponent={ErrorScreen} onReset={() => setRecovered(true)}>
         {ready && <Navigator fromHome={recovered} />}
       </ErrorBoundary>
       <Toast />
-    </Surroundings>
+    </AppProviders>
   );
 }
 

@@ -51,10 +51,12 @@ export function createEngine(phone: Phone, hardware: Hardware) {
   const output = () => (current?.duplex ? current.stream : undefined);
 
   phone.onChangeOf('route')(() => current?.duplex && fail('route'));
-  phone.onChangeOf('presence')((presence) => presence === 'background' && fail('background'));
+  phone.onChangeOf('appLifecycle')(
+    (appLifecycle) => appLifecycle === 'background' && fail('background'),
+  );
 
   const engine: DelayEngine = {
-    supportsMmap: true,
+    supportsMmap: phone.getState().platform === 'android',
     onPosition: positions.subscribe,
     getRoute: async () => route(),
     onRouteChange: (listener) => phone.onChangeOf('route')(() => listener(route())),

@@ -98,7 +98,7 @@ export function Panel({ phone, services, realAudio }: Preview) {
         <Group name="App">
           <Options
             phone={phone}
-            field="presence"
+            field="appLifecycle"
             values={['active', 'background']}
             names={['in front', 'sent away']}
           />

@@ -1,3 +1,5 @@
+import { getCalendars } from 'expo-localization';
+
 import type { OutputKind } from '@/types/audio';
 
 import { createPhone } from '../phone';
@@ -15,6 +17,7 @@ export async function setUpPreview() {
   const realAudio = query.audio ? query.audio === 'browser' : await hasMicrophone();
   const phone = createPhone({
     permission: query.mic ?? 'undetermined',
+    uses24HourClock: getCalendars()[0].uses24hourClock ?? true,
     ...(query.route && { route: query.route }),
     ...(query.store && { storeScript: query.store }),
     ...(query.latency !== undefined && { latencyMs: query.latency }),
@@ -22,7 +25,7 @@ export async function setUpPreview() {
   rememberInstall(phone);
   suppressClickAfterDrag();
   document.addEventListener('visibilitychange', () =>
-    phone.setState({ presence: document.hidden ? 'background' : 'active' }),
+    phone.setState({ appLifecycle: document.hidden ? 'background' : 'active' }),
   );
 
   const routeIsKnown = Boolean(query.audio && query.route);

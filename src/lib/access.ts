@@ -1,3 +1,3 @@
-export function isOpen(item: { free: boolean }, unlocked: boolean): boolean {
+export function isContentAvailable(item: { free: boolean }, unlocked: boolean): boolean {
   return item.free || unlocked;
 }

@@ -1,6 +1,6 @@
 import type { ReadingText, TextLevel, TextTopic } from '@/types/content';
 
-import { exactLength } from './wording';
+import { formatExactDuration } from './format';
 
 export interface TextFilter {
   level: TextLevel | null;
@@ -19,7 +19,7 @@ const wordsOf = (text: ReadingText) => text.body.split(/\s+/);
 /** To the nearest five seconds. */
 export function readingTime(text: ReadingText, wpm: number): string {
   const seconds = (wordsOf(text).length * 60) / wpm;
-  return exactLength(Math.round(seconds / 5) * 5);
+  return formatExactDuration(Math.round(seconds / 5) * 5);
 }
 
 export function openingWords(text: ReadingText): string {

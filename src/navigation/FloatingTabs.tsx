@@ -3,7 +3,7 @@ import { BlurView } from 'expo-blur';
 import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
-import { BottomFade, Icon, Tappable, Words } from '@/components/ui';
+import { BottomFade, Icon, AppPressable, AppText } from '@/components/ui';
 import { CORNER, GAP, SPRING, TAB_BAR_HEIGHT, tint, usePalette } from '@/theme';
 
 const TABS = [
@@ -17,7 +17,7 @@ const TAB_SHARE = 100 / TABS.length;
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function FloatingTabs({ state: { index }, navigation, insets }: BottomTabBarProps) {
-  const { isDark, raised, edge, shade, daf } = usePalette();
+  const { isDark, raised, border, shade, daf } = usePalette();
   const slide = useAnimatedStyle(() => ({
     left: withSpring(`${index * TAB_SHARE}%` as const, SPRING),
   }));
@@ -26,7 +26,7 @@ export function FloatingTabs({ state: { index }, navigation, insets }: BottomTab
   return (
     <View style={[styles.lane, { paddingBottom: clearance }]}>
       <BottomFade height={clearance + TAB_BAR_HEIGHT + GAP.small} />
-      <View style={[styles.bar, { borderColor: edge, boxShadow: `0 8px 28px ${shade}` }]}>
+      <View style={[styles.bar, { borderColor: border, boxShadow: `0 8px 28px ${shade}` }]}>
         <BlurView intensity={40} tint={isDark ? 'dark' : 'light'} style={styles.ground} />
         {/* Nearly opaque, since Android may give no blur. */}
         <View style={[styles.ground, { backgroundColor: tint(raised, 0.9) }]} />
@@ -36,7 +36,7 @@ export function FloatingTabs({ state: { index }, navigation, insets }: BottomTab
             const selected = position === index;
             const tone = selected ? 'daf' : 'soft';
             return (
-              <Tappable
+              <AppPressable
                 key={name}
                 role={TAB_ROLE}
                 aria-label={name}
@@ -45,10 +45,10 @@ export function FloatingTabs({ state: { index }, navigation, insets }: BottomTab
                 style={styles.tab}
               >
                 <Icon name={selected ? icon : `${icon}-outline`} tone={tone} />
-                <Words as="smallStrong" tone={tone} maxFontSizeMultiplier={1.3}>
+                <AppText variant="smallStrong" tone={tone} maxFontSizeMultiplier={1.3}>
                   {name}
-                </Words>
-              </Tappable>
+                </AppText>
+              </AppPressable>
             );
           })}
         </View>

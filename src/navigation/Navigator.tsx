@@ -51,7 +51,7 @@ export function Navigator({ fromHome }: { fromHome: boolean }) {
       theme={{ ...base, colors: { ...base.colors, background: canvas } }}
       documentTitle={{ enabled: false }}
     >
-      {/* Back swipes begin at the edge only, so that they leave the sliders alone. */}
+      {/* Back swipes begin at the border only, so that they leave the sliders alone. */}
       <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Daf" component={DafScreen} />

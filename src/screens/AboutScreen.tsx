@@ -1,13 +1,20 @@
 import Constants from 'expo-constants';
 import { StyleSheet, View } from 'react-native';
 
-import { Motif } from '@/components/home/Motif';
-import { Lead } from '@/components/practice/Lead';
+import { ToolIllustration } from '@/components/home/ToolIllustration';
+import { TitleBlock } from '@/components/practice/TitleBlock';
 import { GuideRow } from '@/components/settings/GuideRow';
-import { Canvas, Columns, GroupLabel, Passages, ScrollPage, TopBar } from '@/components/ui';
+import {
+  ScreenContainer,
+  Columns,
+  GroupLabel,
+  Passages,
+  ScrollPage,
+  TopBar,
+} from '@/components/ui';
 import { PRIVACY_GUIDE } from '@/content/guides';
 import licences from '@/content/licences.json';
-import { counted } from '@/lib/wording';
+import { formatCount } from '@/lib/format';
 import { GAP } from '@/theme';
 
 function LicenceRow({ licence, text, packages }: (typeof licences)[number]) {
@@ -16,7 +23,7 @@ function LicenceRow({ licence, text, packages }: (typeof licences)[number]) {
     <GuideRow
       icon="document-text-outline"
       title={licence}
-      detail={counted(packages.length, 'component')}
+      detail={formatCount(packages.length, 'component')}
       guide={[
         { heading: 'Used by', text: notices.join('\n\n') },
         { heading: 'Terms', text },
@@ -27,13 +34,13 @@ function LicenceRow({ licence, text, packages }: (typeof licences)[number]) {
 
 export function AboutScreen() {
   return (
-    <Canvas bottomless>
+    <ScreenContainer bottomless>
       <TopBar title="About" />
       <ScrollPage>
         <View style={styles.mark}>
-          <Motif tool="daf" width={110} />
+          <ToolIllustration tool="daf" width={110} />
         </View>
-        <Lead
+        <TitleBlock
           eyebrow={`Version ${Constants.expoConfig?.version}`}
           title="Andante"
           titleScale={1.3}
@@ -52,7 +59,7 @@ export function AboutScreen() {
           </>
         </Columns>
       </ScrollPage>
-    </Canvas>
+    </ScreenContainer>
   );
 }
 

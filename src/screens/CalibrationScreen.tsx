@@ -3,9 +3,9 @@ import { instructionsFor } from '@/components/calibration/instructions';
 import { OffsetControl } from '@/components/calibration/OffsetControl';
 import { Readings } from '@/components/calibration/Readings';
 import { DelayControl } from '@/components/daf/DelayControl';
-import { Lead } from '@/components/practice/Lead';
+import { TitleBlock } from '@/components/practice/TitleBlock';
 import { ToolLayout } from '@/components/practice/ToolLayout';
-import { Canvas, Meter, Orb, PillButton, RoundButton, TopBar } from '@/components/ui';
+import { ScreenContainer, Meter, Orb, PillButton, RoundButton, TopBar } from '@/components/ui';
 import { useCalibration } from '@/hooks/tools/useCalibration';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAudioRoute } from '@/hooks/useStores';
@@ -27,13 +27,13 @@ export function CalibrationScreen({ navigation }: ScreenProps<'Calibration'>) {
   const actions = {
     ready: measureAction,
     failed: measureAction,
-    measuring: { label: 'Cancel', kind: 'plain', onPress: startOver },
+    measuring: { label: 'Cancel', variant: 'plain', onPress: startOver },
     measured: { label: 'Continue', icon: 'arrow-forward', onPress: echo.open },
     tuning: { label: 'Save', icon: 'checkmark', onPress: saveAndLeave },
   } as const;
 
   return (
-    <Canvas bloom="middle">
+    <ScreenContainer bloom="middle">
       <TopBar title="Calibration">
         {step.name === 'measured' && (
           <RoundButton label="Begin again" icon="refresh" onPress={startOver} />
@@ -42,7 +42,7 @@ export function CalibrationScreen({ navigation }: ScreenProps<'Calibration'>) {
       <ToolLayout
         status={
           <>
-            <Meter label="Calibration progress" share={tuning ? 1 : 0.5} />
+            <Meter label="Calibration progress" ratio={tuning ? 1 : 0.5} />
             {(echo.blocked || 'latencyMs' in step) && <AudioWarnings problems={echo.problems} />}
           </>
         }
@@ -51,7 +51,7 @@ export function CalibrationScreen({ navigation }: ScreenProps<'Calibration'>) {
         }
         controls={
           <>
-            <Lead eyebrow={stage} title={title} detail={detail} />
+            <TitleBlock eyebrow={stage} title={title} detail={detail} />
             {tuning ? (
               <>
                 <OffsetControl offsetMs={offsetMs} onChange={setOffsetMs} />
@@ -70,6 +70,6 @@ export function CalibrationScreen({ navigation }: ScreenProps<'Calibration'>) {
           />
         }
       />
-    </Canvas>
+    </ScreenContainer>
   );
 }

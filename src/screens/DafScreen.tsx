@@ -7,7 +7,7 @@ import { VoiceTrace } from '@/components/daf/VoiceTrace';
 import { ElapsedTime } from '@/components/practice/ElapsedTime';
 import { HelpButton } from '@/components/practice/HelpButton';
 import { ToolLayout } from '@/components/practice/ToolLayout';
-import { Canvas, Orb, PillButton, Row, TextButton, TopBar } from '@/components/ui';
+import { ScreenContainer, Orb, PillButton, Row, TextButton, TopBar } from '@/components/ui';
 import { useDaf } from '@/hooks/tools/useDaf';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -16,7 +16,7 @@ export function DafScreen({ navigation }: ScreenProps<'Daf'>) {
   const { delayMs } = echo.plan;
 
   return (
-    <Canvas bloom="middle">
+    <ScreenContainer bloom="middle">
       <TopBar title="DAF">
         <HelpButton tool="daf" />
       </TopBar>
@@ -58,7 +58,7 @@ export function DafScreen({ navigation }: ScreenProps<'Daf'>) {
           />
         }
       />
-    </Canvas>
+    </ScreenContainer>
   );
 }
 

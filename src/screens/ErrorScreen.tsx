@@ -1,19 +1,19 @@
 import type { FallbackProps } from 'react-error-boundary';
 
-import { Canvas, QuietMessage, ScrollPage } from '@/components/ui';
+import { ScreenContainer, EmptyView, ScrollPage } from '@/components/ui';
 
 /** The broken screens have unmounted by now, which closed the audio and saved the session. */
 export function ErrorScreen({ resetErrorBoundary }: FallbackProps) {
   return (
-    <Canvas bloom="middle" bottomless>
+    <ScreenContainer bloom="middle" bottomless>
       <ScrollPage>
-        <QuietMessage
+        <EmptyView
           icon="leaf"
           title="Something went wrong"
           detail="The sound has stopped, and your log is safe."
-          action={{ label: 'Go to Home', run: resetErrorBoundary }}
+          action={{ label: 'Go to Home', onPress: resetErrorBoundary }}
         />
       </ScrollPage>
-    </Canvas>
+    </ScreenContainer>
   );
 }

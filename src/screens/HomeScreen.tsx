@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { StorageWarnings } from '@/components/app/StorageWarnings';
 import { RouteBadge } from '@/components/audio/RouteBadge';
 import { ToolCards } from '@/components/home/ToolCards';
-import { Figures } from '@/components/log/Figures';
+import { SummaryStats } from '@/components/log/SummaryStats';
 import { WeekChart } from '@/components/log/WeekChart';
-import { Canvas, LargeTitle, Row, ScrollPage, Words } from '@/components/ui';
+import { ScreenContainer, LargeTitle, Row, ScrollPage, AppText } from '@/components/ui';
 import { NOT_MEDICAL } from '@/content/guides';
 import { useFrame } from '@/hooks/useFrame';
 import { GAP } from '@/theme';
@@ -15,7 +15,7 @@ export function HomeScreen() {
   const gap = isCompact ? GAP.medium : gutter;
 
   return (
-    <Canvas bottomless>
+    <ScreenContainer bottomless>
       <ScrollPage>
         <View style={[styles.page, { rowGap: gap }, isLandscape && styles.sideBySide]}>
           <View style={[{ gap }, isLandscape && styles.overview]}>
@@ -25,7 +25,7 @@ export function HomeScreen() {
             </Row>
             <StorageWarnings />
             <View style={[{ gap }, isTablet && !isLandscape && styles.figuresBesideChart]}>
-              <Figures />
+              <SummaryStats />
               {isTablet && (
                 <View style={!isLandscape && styles.beside}>
                   <WeekChart />
@@ -35,18 +35,18 @@ export function HomeScreen() {
           </View>
           <View style={[styles.tools, isLandscape && styles.beside]}>
             {!isCompact && (
-              <Words as="caps" tone="soft" role="heading" aria-level={2}>
+              <AppText variant="caps" tone="soft" role="heading" aria-level={2}>
                 Practise
-              </Words>
+              </AppText>
             )}
             <ToolCards />
-            <Words as="small" tone="faint" centred style={styles.note}>
+            <AppText variant="small" tone="faint" centred style={styles.note}>
               {NOT_MEDICAL}
-            </Words>
+            </AppText>
           </View>
         </View>
       </ScrollPage>
-    </Canvas>
+    </ScreenContainer>
   );
 }
 

@@ -4,9 +4,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { StorageWarnings } from '@/components/app/StorageWarnings';
 import { ClearLogDialog } from '@/components/log/ClearLogDialog';
 import { EntryList } from '@/components/log/EntryList';
-import { Figures } from '@/components/log/Figures';
+import { SummaryStats } from '@/components/log/SummaryStats';
 import { WeekChart } from '@/components/log/WeekChart';
-import { Canvas, LargeTitle, Row, TextButton, usePagePadding } from '@/components/ui';
+import { ScreenContainer, LargeTitle, Row, TextButton, usePagePadding } from '@/components/ui';
 import { useFrame } from '@/hooks/useFrame';
 import { useLog } from '@/hooks/useStores';
 import { GAP } from '@/theme';
@@ -23,13 +23,13 @@ export function LogScreen() {
         {hasLog && <TextButton label="Clear all" onPress={() => setClearing(true)} />}
       </Row>
       <StorageWarnings />
-      <Figures />
+      <SummaryStats />
       <WeekChart />
     </View>
   );
 
   return (
-    <Canvas bottomless>
+    <ScreenContainer bottomless>
       <View style={styles.panes}>
         {isWide && (
           <ScrollView style={styles.pane} contentContainerStyle={padding} tabIndex={0}>
@@ -41,7 +41,7 @@ export function LogScreen() {
         </View>
       </View>
       {clearing && <ClearLogDialog onClose={() => setClearing(false)} />}
-    </Canvas>
+    </ScreenContainer>
   );
 }
 

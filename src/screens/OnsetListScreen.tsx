@@ -1,24 +1,24 @@
 import { StageGroup } from '@/components/onset/StageGroup';
 import { HelpButton } from '@/components/practice/HelpButton';
-import { Canvas, Columns, ScrollPage, TopBar, Words } from '@/components/ui';
+import { ScreenContainer, Columns, ScrollPage, TopBar, AppText } from '@/components/ui';
 import { STAGES } from '@/content/catalogue';
 
 export function OnsetListScreen() {
   return (
-    <Canvas accent="onset" bottomless>
+    <ScreenContainer accent="onset" bottomless>
       <TopBar title="Easy onset">
         <HelpButton tool="onset" />
       </TopBar>
       <ScrollPage>
-        <Words tone="soft" centred>
+        <AppText tone="soft" centred>
           From a quiet breath to whole sentences.
-        </Words>
+        </AppText>
         <Columns>
           {STAGES.map((stage) => (
             <StageGroup key={stage} stage={stage} />
           ))}
         </Columns>
       </ScrollPage>
-    </Canvas>
+    </ScreenContainer>
   );
 }

@@ -8,7 +8,7 @@ import { SetSheet } from '@/components/paced/SetSheet';
 import { ElapsedTime } from '@/components/practice/ElapsedTime';
 import { HelpButton } from '@/components/practice/HelpButton';
 import { ToolLayout } from '@/components/practice/ToolLayout';
-import { Canvas, PillButton, RoundButton, Row, TopBar } from '@/components/ui';
+import { ScreenContainer, PillButton, RoundButton, Row, TopBar } from '@/components/ui';
 import { usePacedSpeech } from '@/hooks/tools/usePacedSpeech';
 import { useFrame } from '@/hooks/useFrame';
 
@@ -21,7 +21,7 @@ export function PacedScreen() {
   const paused = phase === 'paused';
 
   return (
-    <Canvas accent="paced" bloom="middle">
+    <ScreenContainer accent="paced" bloom="middle">
       <TopBar title="Paced speech">
         <HelpButton tool="paced" />
       </TopBar>
@@ -37,7 +37,7 @@ export function PacedScreen() {
             <BeatStage
               place={place}
               running={phase === 'running'}
-              swell={paced.swell}
+              pulseProgress={paced.pulseProgress}
               onRestart={paced.restartSentence}
               onSkip={paced.skipSentence}
             />
@@ -70,6 +70,6 @@ export function PacedScreen() {
           onClose={() => setChoosing(false)}
         />
       )}
-    </Canvas>
+    </ScreenContainer>
   );
 }

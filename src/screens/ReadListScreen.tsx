@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { HelpButton } from '@/components/practice/HelpButton';
 import { TextFilters } from '@/components/read/TextFilters';
 import { TextRow } from '@/components/read/TextRow';
-import { Canvas, GroupLabel, TopBar, usePagePadding } from '@/components/ui';
+import { ScreenContainer, GroupLabel, TopBar, usePagePadding } from '@/components/ui';
 import { TEXTS } from '@/content/catalogue';
 import { useFrame } from '@/hooks/useFrame';
 import { filterTexts, type TextFilter } from '@/lib/texts';
-import { counted } from '@/lib/wording';
+import { formatCount } from '@/lib/format';
 import { LIST_DRAW_DISTANCE } from '@/theme';
 
 export function ReadListScreen() {
@@ -21,7 +21,7 @@ export function ReadListScreen() {
   const halfGutter = { paddingHorizontal: paddingHorizontal / 2 };
 
   return (
-    <Canvas accent="read" bottomless>
+    <ScreenContainer accent="read" bottomless>
       <TopBar title="Read aloud">
         <HelpButton tool="read" />
       </TopBar>
@@ -35,7 +35,7 @@ export function ReadListScreen() {
         ListHeaderComponent={
           <View style={halfGutter}>
             <TextFilters filter={filter} onChange={setFilter} />
-            <GroupLabel>{counted(texts.length, 'text')}</GroupLabel>
+            <GroupLabel>{formatCount(texts.length, 'text')}</GroupLabel>
           </View>
         }
         renderItem={({ item }) => (
@@ -44,6 +44,6 @@ export function ReadListScreen() {
           </View>
         )}
       />
-    </Canvas>
+    </ScreenContainer>
   );
 }

@@ -7,7 +7,7 @@ import { GuideRow } from '@/components/settings/GuideRow';
 import { LinkRow } from '@/components/settings/LinkRow';
 import { MinimumLength } from '@/components/settings/MinimumLength';
 import { PurchaseRows } from '@/components/settings/PurchaseRows';
-import { Canvas, Columns, GroupLabel, LargeTitle, Row, ScrollPage } from '@/components/ui';
+import { ScreenContainer, Columns, GroupLabel, LargeTitle, Row, ScrollPage } from '@/components/ui';
 import { BACKUP_GUIDE, DISCLAIMER_GUIDE } from '@/content/guides';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { GAP } from '@/theme';
@@ -15,7 +15,7 @@ import { GAP } from '@/theme';
 export function SettingsScreen() {
   const navigation = useRootNavigation();
   return (
-    <Canvas bottomless>
+    <ScreenContainer bottomless>
       <ScrollPage>
         <View style={styles.heading}>
           <LargeTitle title="Settings" />
@@ -55,7 +55,7 @@ export function SettingsScreen() {
           </>
         </Columns>
       </ScrollPage>
-    </Canvas>
+    </ScreenContainer>
   );
 }
 

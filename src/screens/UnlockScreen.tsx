@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { Lead } from '@/components/practice/Lead';
+import { TitleBlock } from '@/components/practice/TitleBlock';
 import { ToolLayout } from '@/components/practice/ToolLayout';
-import { Canvas, Orb, PillButton, RoundButton, TopBar } from '@/components/ui';
+import { ScreenContainer, Orb, PillButton, RoundButton, TopBar } from '@/components/ui';
 import { Benefits } from '@/components/unlock/Benefits';
 import { StoreAnswer } from '@/components/unlock/StoreAnswer';
 import { useProduct } from '@/hooks/unlock/useProduct';
@@ -32,7 +32,7 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>) {
   }
 
   return (
-    <Canvas bloom="middle">
+    <ScreenContainer bloom="middle">
       <TopBar>
         <RoundButton label="Close" icon="close" onPress={navigation.goBack} />
       </TopBar>
@@ -46,7 +46,7 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>) {
         stage={<Orb face={{ icon: 'lock-open' }} />}
         controls={
           <>
-            <Lead
+            <TitleBlock
               title={unlocked ? 'You have everything' : 'Unlock everything'}
               titleScale={1.25}
               detail="One payment. No subscription."
@@ -60,7 +60,7 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>) {
           ) : (
             <>
               <PillButton
-                kind="plain"
+                variant="plain"
                 label="Restore"
                 busy={waitingFor === 'restore'}
                 onPress={() => send('restore')}
@@ -75,6 +75,6 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>) {
           )
         }
       />
-    </Canvas>
+    </ScreenContainer>
   );
 }

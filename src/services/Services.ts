@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 import type { BillingService } from './BillingService';
 import type { DelayEngine } from './DelayEngine';
-import type { Announcer, AppPresence, MicrophoneAccess, Vibration } from './device';
+import type { Announcer, AppLifecycle, MicrophoneAccess, SystemClock, Vibration } from './device';
 import type { InstallMarker } from './InstallMarker';
 import type { StreakWidget } from './StreakWidget';
 
@@ -10,9 +10,10 @@ import type { StreakWidget } from './StreakWidget';
 export interface Services {
   engine: DelayEngine;
   microphone: MicrophoneAccess;
-  presence: AppPresence;
+  appLifecycle: AppLifecycle;
   vibration: Vibration;
   announcer: Announcer;
+  clock: SystemClock;
   billing: BillingService;
   widget: StreakWidget;
   installMarker: InstallMarker;

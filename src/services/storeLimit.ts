@@ -1,6 +1,6 @@
 import { elapsedMs, halted, started, ZEROED } from '@/lib/stopwatch';
 
-import type { AppPresence, Presence } from './device';
+import type { AppLifecycle, LifecycleState } from './device';
 
 const LIMIT_MS = 10000;
 
@@ -8,7 +8,7 @@ const LIMIT_MS = 10000;
  * Gives up waiting for a slow store. The store's own sheet takes the app out of `active`, and
  * that time is the person's, so it does not count.
  */
-export function withinStoreLimit<Result>(call: Promise<Result>, presence: AppPresence) {
+export function withinStoreLimit<Result>(call: Promise<Result>, appLifecycle: AppLifecycle) {
   return new Promise<Result | 'unavailable'>((resolve) => {
     let waited = ZEROED;
     let timer: ReturnType<typeof setTimeout> | undefined;
@@ -18,7 +18,7 @@ export function withinStoreLimit<Result>(call: Promise<Result>, presence: AppPre
       stopFollowing();
       resolve(result);
     };
-    const follow = (state: Presence) => {
+    const follow = (state: LifecycleState) => {
       const now = performance.now();
       clearTimeout(timer);
       waited = state === 'active' ? started(waited, now) : halted(waited, now);
@@ -26,8 +26,8 @@ export function withinStoreLimit<Result>(call: Promise<Result>, presence: AppPre
       timer = setTimeout(() => finish('unavailable'), LIMIT_MS - elapsedMs(waited, now));
     };
 
-    const stopFollowing = presence.onChange(follow);
-    follow(presence.current());
+    const stopFollowing = appLifecycle.onChange(follow);
+    follow(appLifecycle.current());
     void call.then(finish);
   });
 }

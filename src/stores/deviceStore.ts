@@ -16,7 +16,7 @@ interface DeviceState {
 const UNKNOWN_ROUTE: AudioRoute = { output: 'other', input: 'built-in', outputName: '' };
 
 /** What the phone says about its audio route and the microphone permission. */
-export function createDeviceStore({ engine, microphone, presence }: Services) {
+export function createDeviceStore({ engine, microphone, appLifecycle }: Services) {
   const store = createStore<DeviceState>(() => ({
     route: UNKNOWN_ROUTE,
     permission: 'undetermined',
@@ -29,7 +29,7 @@ export function createDeviceStore({ engine, microphone, presence }: Services) {
 
   const waitUntilActive = () =>
     new Promise<void>((resolve) => {
-      const stop = presence.onChange((state) => {
+      const stop = appLifecycle.onChange((state) => {
         if (state !== 'active') return;
         stop();
         resolve();
@@ -39,7 +39,7 @@ export function createDeviceStore({ engine, microphone, presence }: Services) {
   async function requestPermission() {
     store.setState({ isRequestingPermission: true });
     const permission = await microphone.request().catch(() => 'denied' as const);
-    if (presence.current() !== 'active') await waitUntilActive();
+    if (appLifecycle.current() !== 'active') await waitUntilActive();
     store.setState({ permission, isRequestingPermission: false });
   }
 
@@ -63,7 +63,7 @@ export function createDeviceStore({ engine, microphone, presence }: Services) {
     /** Resolves with whether permission is granted, once the app is in the foreground. */
     async askForMicrophone() {
       // A purchase can open an exercise while the store sheet still has the app in `background`.
-      if (presence.current() === 'background') await waitUntilActive();
+      if (appLifecycle.current() === 'background') await waitUntilActive();
       if (store.getState().permission !== 'granted') await requestPermission();
       return store.getState().permission === 'granted';
     },

@@ -4,7 +4,7 @@ import { localDateOf } from '@/lib/log/days';
 import { withoutSession, withSession } from '@/lib/log/sessions';
 import { summarise, type Summary } from '@/lib/log/summary';
 import type { Session } from '@/lib/records';
-import { lengthInWords } from '@/lib/wording';
+import { formatRoundedDuration } from '@/lib/format';
 import type { Repository } from '@/services/storage/repository';
 import type { StreakWidget } from '@/services/StreakWidget';
 
@@ -46,13 +46,16 @@ export function createLogStore(repository: Repository, widget: StreakWidget, toa
   }
 
   function offerRetry(text: string, run: () => void) {
-    toasts.show({ kind: 'problem', text, action: { label: 'Retry', run } });
+    toasts.show({ kind: 'problem', text, action: { label: 'Retry', onPress: run } });
   }
 
   /** The session is still in memory if this fails, and its save reports any lasting trouble. */
   const keepDraft = (session: Session) => repository.writeDraft(session).catch(() => undefined);
 
-  async function add(session: Session, text = `Saved ${lengthInWords(session.durationSec)}`) {
+  async function add(
+    session: Session,
+    text = `Saved ${formatRoundedDuration(session.durationSec)}`,
+  ) {
     try {
       await repository.addSession(session);
     } catch {
@@ -70,7 +73,9 @@ export function createLogStore(repository: Repository, widget: StreakWidget, toa
     setState({ readTrouble: errors.length > 0 ? readTroubleFrom(errors[0]) : null });
     publish(sessions, errors.length === 0);
     await Promise.all(
-      drafts.map((draft) => add(draft, `Saved ${lengthInWords(draft.durationSec)} from last time`)),
+      drafts.map((draft) =>
+        add(draft, `Saved ${formatRoundedDuration(draft.durationSec)} from last time`),
+      ),
     );
   }
 
@@ -86,7 +91,7 @@ export function createLogStore(repository: Repository, widget: StreakWidget, toa
       return offerRetry('The session could not be deleted', () => remove(session));
     }
     publish(withoutSession(getState().sessions, session));
-    const action = { label: 'Undo', run: () => add(session, 'Session restored') };
+    const action = { label: 'Undo', onPress: () => add(session, 'Session restored') };
     toasts.show({ kind: 'note', text: 'Session deleted', action });
   }
 

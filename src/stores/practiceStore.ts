@@ -4,7 +4,7 @@ import { createStore } from 'zustand';
 import { localDateOf } from '@/lib/log/days';
 import { NO_DETAILS, type Session, type SessionDetails, type Tool } from '@/lib/records';
 import { elapsedMs, halted, started, type Stopwatch, ZEROED } from '@/lib/stopwatch';
-import { lengthInWords } from '@/lib/wording';
+import { formatRoundedDuration } from '@/lib/format';
 
 import type { Stores } from './stores';
 
@@ -65,7 +65,7 @@ export function createPracticeStore({ log, settings, toasts, cues }: Stores, too
       setState({ phase: 'idle', stopwatch: ZEROED });
       cues.announce('Practice ended');
       if (session) return void log.add(session);
-      const detail = `Under ${lengthInWords(minimumSec())}`;
+      const detail = `Under ${formatRoundedDuration(minimumSec())}`;
       toasts.show({ kind: 'note', text: 'Too short to save', detail });
     },
   };

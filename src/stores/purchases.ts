@@ -10,7 +10,7 @@ export type StoreOutcome = 'purchased' | 'pending' | 'cancelled' | 'unavailable'
 
 /** Turns the store's answers into the entitlement. One that comes after the limit still unlocks. */
 export function createPurchases(
-  { billing, installMarker, presence }: Services,
+  { billing, installMarker, appLifecycle }: Services,
   entitlement: RecordStore<Entitlement>,
   toasts: ToastStore,
 ) {
@@ -41,9 +41,9 @@ export function createPurchases(
   }
 
   return {
-    getProduct: () => withinStoreLimit(billing.getProduct(), presence),
-    buy: () => withinStoreLimit(buy(), presence),
-    restore: () => withinStoreLimit(restore(), presence),
+    getProduct: () => withinStoreLimit(billing.getProduct(), appLifecycle),
+    buy: () => withinStoreLimit(buy(), appLifecycle),
+    restore: () => withinStoreLimit(restore(), appLifecycle),
     watchLatePurchases: () =>
       billing.onLatePurchase(({ productId, token }) => {
         if (productId === UNLOCK_PRODUCT_ID) unlock(token);

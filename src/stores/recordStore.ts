@@ -42,7 +42,7 @@ export function createRecordStore<Value>(
         if (unsaved === sent) unsaved = null;
       }
     } catch {
-      const action = { label: 'Retry', run: retry };
+      const action = { label: 'Retry', onPress: retry };
       toasts.show({ kind: 'problem', text: `Your ${name} could not be stored`, action });
     }
     writing = null;

@@ -4,7 +4,7 @@ export interface ToastMessage {
   text: string;
   detail?: string;
   kind: 'done' | 'note' | 'problem';
-  action?: { label: string; run(): void };
+  action?: { label: string; onPress(): void };
 }
 
 export function createToastStore() {

@@ -3,13 +3,13 @@ const DARK = {
   canvas: '#0d0d11',
   /** Opaque, for whatever floats over content. */
   raised: '#1b1a22',
-  pane: 'rgba(255, 255, 255, 0.055)',
-  edge: 'rgba(255, 255, 255, 0.11)',
+  card: 'rgba(255, 255, 255, 0.055)',
+  border: 'rgba(255, 255, 255, 0.11)',
   track: 'rgba(255, 255, 255, 0.16)',
   scrim: 'rgba(0, 0, 0, 0.62)',
   shade: 'rgba(0, 0, 0, 0.5)',
   knob: '#ffffff',
-  ink: '#f6f5fa',
+  text: '#f6f5fa',
   soft: '#aeacba',
   faint: '#8f8d9c',
   onAccent: '#0d0d11',
@@ -25,13 +25,13 @@ const LIGHT: typeof DARK = {
   isDark: false,
   canvas: '#f7f6fb',
   raised: '#ffffff',
-  pane: 'rgba(255, 255, 255, 0.78)',
-  edge: 'rgba(23, 21, 31, 0.1)',
+  card: 'rgba(255, 255, 255, 0.78)',
+  border: 'rgba(23, 21, 31, 0.1)',
   track: 'rgba(23, 21, 31, 0.13)',
   scrim: 'rgba(23, 21, 31, 0.4)',
   shade: 'rgba(23, 21, 31, 0.16)',
   knob: '#ffffff',
-  ink: '#17151f',
+  text: '#17151f',
   soft: '#514e60',
   faint: '#656274',
   onAccent: '#ffffff',
@@ -48,7 +48,7 @@ export const PALETTES = { dark: DARK, light: LIGHT };
 export type Hue = 'daf' | 'paced' | 'onset' | 'read' | 'warning' | 'danger';
 
 /** `accent` is the hue of the screen that shows it. */
-export type Tone = Hue | 'accent' | 'ink' | 'soft' | 'faint' | 'onAccent';
+export type Tone = Hue | 'accent' | 'text' | 'soft' | 'faint' | 'onAccent';
 
 /** A six-digit hex colour at an opacity from 0 to 1. */
 export function tint(colour: string, opacity: number): string {

@@ -69,7 +69,7 @@ describe('the microphone', () => {
   });
 });
 
-describe('presence', () => {
+describe('appLifecycle', () => {
   test.each([
     ['active', 'active'],
     ['background', 'background'],
@@ -78,16 +78,16 @@ describe('presence', () => {
   ])('gives %s as %s', (currentState, expected) => {
     const remove = jest.fn();
     const addEventListener = jest.fn(() => ({ remove }));
-    const presence = load('presence', {
+    const appLifecycle = load('appLifecycle', {
       'react-native': { AppState: { currentState, addEventListener } },
     });
     const listener = jest.fn();
 
-    const stop = presence.onChange(listener);
+    const stop = appLifecycle.onChange(listener);
     Object.fromEntries(addEventListener.mock.calls).change(currentState);
     stop();
 
-    expect(presence.current()).toBe(expected);
+    expect(appLifecycle.current()).toBe(expected);
     expect(listener.mock.calls).toEqual([[expected]]);
     expect(remove).toHaveBeenCalledTimes(1);
   });

@@ -2,8 +2,18 @@ import { screen } from '@testing-library/react-native';
 
 import { EXERCISES, PACED_SETS, TEXTS } from '@/content/catalogue';
 
-import { button, flip, launch, measure, openTab, practise, press, tap, wait } from '../support/app';
-import { disk } from '../support/disk';
+import {
+  button,
+  toggleSwitch,
+  launch,
+  measure,
+  openTab,
+  practise,
+  press,
+  tap,
+  advanceTime,
+} from '../support/app';
+import { mockStorage } from '../support/mockStorage';
 import { sessionOn } from '../support/sessions';
 
 test('acceptance 1: a fresh install has an empty log', async () => {
@@ -32,7 +42,7 @@ test('acceptance 3: Bluetooth warns and disables Start', async () => {
 test('acceptance 4: unplugging stops, saves and warns', async () => {
   const app = await launch('daf');
   await press('Start');
-  await wait(30000);
+  await advanceTime(30000);
   await app.set({ route: 'speaker' });
   expect(app.phone().engineOpen).toBe(false);
   expect(screen.getByText('The speaker would feed back')).toBeOnTheScreen();
@@ -46,7 +56,7 @@ test('acceptance 5: a saved calibration removes the hint', async () => {
   await press('Calibrate for accuracy');
   await measure();
   await press('Continue', ...Array(5).fill('Increase offset'), 'Save');
-  expect(disk.data('calibration').wired).toMatchObject({
+  expect(mockStorage.data('calibration').wired).toMatchObject({
     routeType: 'wired',
     measuredLatencyMs: 18,
     userOffsetMs: 5,
@@ -64,10 +74,10 @@ test('acceptance 6: ten beats at 120 take five seconds, one syllable each', asyn
   await press('Start');
   for (const [syllable, next] of beats.slice(0, 10)) {
     expect(screen.getByTestId('active-syllable')).toHaveTextContent(syllable);
-    await wait(499);
+    await advanceTime(499);
     expect(screen.getByTestId('active-syllable')).toHaveTextContent(syllable);
     expect(screen.getByLabelText(`Next: ${next}`)).toBeOnTheScreen();
-    await wait(1);
+    await advanceTime(1);
   }
   expect(screen.getByTestId('active-syllable')).toHaveTextContent(beats[10][0]);
 });
@@ -75,13 +85,13 @@ test('acceptance 6: ten beats at 120 take five seconds, one syllable each', asyn
 test('acceptance 7: a sigh is gentle, a hard "ba" too sudden, and both are saved', async () => {
   const app = await launch('onset');
   await tap(screen.getByTestId('exercise-1'));
-  await wait(6000);
+  await advanceTime(6000);
   await app.say('sigh');
   expect(screen.getByTestId('onset-verdict')).toHaveTextContent(/^Gentle · 1\d\d ms$/);
   await app.say('ba');
   expect(screen.getByTestId('onset-verdict')).toHaveTextContent(/^Too sudden · \d\d ms$/);
   await press('Finish');
-  expect(disk.log()).toMatchObject([
+  expect(mockStorage.log()).toMatchObject([
     { exerciseId: EXERCISES[0].id, gentleCount: 1, suddenCount: 1 },
   ]);
   expect(app.phone().engineOpen).toBe(false);
@@ -92,7 +102,7 @@ test('acceptance 8: exercise 4 and DAF in the Reader are locked', async () => {
   await tap(screen.getByTestId('exercise-4'));
   expect(screen.getByText('Unlock everything')).toBeOnTheScreen();
   await press('Close', 'Back', /^Read aloud/, /^Not the usual/);
-  await flip('DAF while reading, locked');
+  await toggleSwitch('DAF while reading, locked');
   expect(screen.getByText('Unlock everything')).toBeOnTheScreen();
   await press('Close');
   expect(screen.getByRole('switch')).not.toBeChecked();
@@ -100,15 +110,15 @@ test('acceptance 8: exercise 4 and DAF in the Reader are locked', async () => {
 
 test('acceptance 9: Restore after a reinstall opens every exercise and text', async () => {
   const first = await launch('unlock');
-  await wait(500);
+  await advanceTime(500);
   await press('Buy for £9.99');
-  await wait(500);
+  await advanceTime(500);
   await first.kill();
-  disk.wipe();
+  mockStorage.reset();
 
   await launch('settings', { ownsUnlock: first.phone().ownsUnlock, installId: 'second' });
   await press('Restore');
-  await wait(500);
+  await advanceTime(500);
   await openTab('Home');
   await press(/^Easy onset/);
   let openedCount = 0;
@@ -147,14 +157,14 @@ test('acceptance 11: a session under the minimum is not saved', async () => {
   await launch('daf');
   await practise(5000);
   expect(screen.getByText('Too short to save')).toBeOnTheScreen();
-  expect([...disk.values.keys()]).toEqual([]);
+  expect([...mockStorage.values.keys()]).toEqual([]);
 });
 
 test('acceptance 12: a DAF session stores its log entry and nothing else', async () => {
   await launch('daf');
   await practise(12000);
-  expect([...disk.values.keys()]).toEqual(['log/2027-03']);
-  expect(JSON.parse(disk.values.get('log/2027-03'))).toEqual({
+  expect([...mockStorage.values.keys()]).toEqual(['log/2027-03']);
+  expect(JSON.parse(mockStorage.values.get('log/2027-03'))).toEqual({
     version: 1,
     data: [
       {

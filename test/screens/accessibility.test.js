@@ -3,7 +3,7 @@ import { Dimensions, Platform } from 'react-native';
 
 import { LETTERING } from '@/theme';
 
-import { launch, press, wait } from '../support/app';
+import { launch, press, advanceTime } from '../support/app';
 
 async function launchWithFontScale(fontScale) {
   const window = { ...Dimensions.get('window'), fontScale };
@@ -53,7 +53,7 @@ describe('announcements', () => {
   test('later sentences interrupt, so speech cannot lag behind the beat', async () => {
     const announce = await launchPacedWithScreenReader();
     await press('Start');
-    await wait(1600);
+    await advanceTime(1600);
     expect(announce).toHaveBeenLastCalledWith('Come on in.', { queue: false });
   });
 

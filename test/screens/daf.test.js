@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { encode } from '@/lib/storedText';
 
-import { button, calibrate, launch, measure, practise, press, wait } from '../support/app';
-import { disk } from '../support/disk';
+import { button, calibrate, launch, measure, practise, press, advanceTime } from '../support/app';
+import { mockStorage } from '../support/mockStorage';
 
 const expectDelay = (ms) => expect(screen.getByTestId('delay-value')).toHaveTextContent(`${ms}`);
 
@@ -20,16 +20,16 @@ describe('DAF', () => {
     fireEvent(screen.getByRole('adjustable', { name: 'Level' }), 'accessibilityAction', {
       nativeEvent,
     });
-    await wait();
+    await advanceTime();
     expect(setEcho).toHaveBeenLastCalledWith({ bufferMs: 119, gainDb: 1 });
-    expect(disk.data('settings')).toMatchObject({ dafDelayMs: 150, dafLevelDb: 1 });
+    expect(mockStorage.data('settings')).toMatchObject({ dafDelayMs: 150, dafLevelDb: 1 });
   });
 
   test.each([
     [73, 78],
     [248, 250],
   ])('plus takes %i to %i', async (from, to) => {
-    disk.values.set('settings', encode({ dafDelayMs: from }));
+    mockStorage.values.set('settings', encode({ dafDelayMs: from }));
     await launch('daf');
     await press('Increase delay');
     expectDelay(to);
@@ -43,9 +43,9 @@ describe('DAF', () => {
     expect(screen.getByText('Your device cannot go below 90 ms')).toBeOnTheScreen();
     expect(button('75 ms')).toBeDisabled();
     await press('Start');
-    await wait(10000);
+    await advanceTime(10000);
     await app.set({ route: 'usb' });
-    expect(disk.log()).toMatchObject([{ delayMs: 90 }]);
+    expect(mockStorage.log()).toMatchObject([{ delayMs: 90 }]);
     expectDelay(75);
   });
 
@@ -55,14 +55,14 @@ describe('DAF', () => {
     expect(screen.getByText(/below 300 ms.*measuring again/)).toBeOnTheScreen();
     expect(button('Increase delay')).toBeDisabled();
     await practise(10000);
-    expect(disk.log()).toMatchObject([{ delayMs: 300 }]);
+    expect(mockStorage.log()).toMatchObject([{ delayMs: 300 }]);
   });
 
   test('other headphones of the same kind keep the profile, and the hint comes back', async () => {
     const app = await launch('daf', { latencyMs: 90 });
     await calibrate();
     await app.set({ outputName: 'Another adapter' });
-    await wait(2000);
+    await advanceTime(2000);
     expect(button('Calibrate for accuracy')).toBeOnTheScreen();
     expectDelay(90);
   });
@@ -70,7 +70,7 @@ describe('DAF', () => {
   test('a feedback cut-off is explained until the next start', async () => {
     const app = await launch('daf');
     await press('Start');
-    await app.happen(() => app.services.engine.fail('feedback'));
+    await app.runInAct(() => app.services.engine.fail('feedback'));
     expect(screen.getByText('Stopped because of feedback')).toBeOnTheScreen();
     await press('Start');
     expect(screen.queryByText('Stopped because of feedback')).toBeNull();
@@ -79,10 +79,10 @@ describe('DAF', () => {
   test('long exact silence says that another app has the microphone', async () => {
     const app = await launch('daf', { microphoneTaken: true });
     await press('Start');
-    await wait(3500);
+    await advanceTime(3500);
     expect(screen.getByText(/Another app may be using it/)).toBeOnTheScreen();
     await app.set({ microphoneTaken: false });
-    await wait(100);
+    await advanceTime(100);
     expect(screen.queryByText(/Another app may be using it/)).toBeNull();
   });
 
@@ -90,9 +90,9 @@ describe('DAF', () => {
     const app = await launch('daf');
     fireEvent.press(button('Start'));
     await press('Back');
-    await wait(11000);
+    await advanceTime(11000);
     expect(app.phone().engineOpen).toBe(false);
-    expect([...disk.values.keys()]).toEqual([]);
+    expect([...mockStorage.values.keys()]).toEqual([]);
   });
 });
 
@@ -101,9 +101,9 @@ describe('calibration', () => {
     const app = await launch('calibration', { latencyMs: 42 });
     const setEcho = jest.spyOn(app.services.engine, 'setEcho');
     await press('Measure');
-    await wait(1300);
+    await advanceTime(1300);
     expect(screen.getAllByLabelText(/: 42 milliseconds/)).toHaveLength(2);
-    await wait(2000);
+    await advanceTime(2000);
     expect(screen.getAllByLabelText(/: 42 milliseconds/)).toHaveLength(5);
     expect(setEcho).not.toHaveBeenCalled();
     await press('Continue', 'Increase offset');
@@ -117,7 +117,7 @@ describe('calibration', () => {
     const app = await launch('calibration', state);
     await measure();
     expect(screen.getByText(cause)).toBeOnTheScreen();
-    expect(disk.values.has('calibration')).toBe(false);
+    expect(mockStorage.values.has('calibration')).toBe(false);
     await app.set({ earbudAtMicrophone: true, microphoneTaken: false });
     await measure();
     expect(button('Continue')).toBeEnabled();
@@ -128,7 +128,7 @@ describe('calibration', () => {
     await press('Measure');
     for (const latencyMs of [60, 100, 140, 180, 220]) {
       await app.set({ latencyMs });
-      await wait(570);
+      await advanceTime(570);
     }
     expect(screen.getByText('The readings did not agree')).toBeOnTheScreen();
   });
@@ -137,21 +137,21 @@ describe('calibration', () => {
     ['Back', () => press('Back')],
     ['Cancel', () => press('Cancel')],
     ['a change of route', (app) => app.set({ route: 'usb' })],
-    ['the background', (app) => app.set({ presence: 'background' })],
+    ['the background', (app) => app.set({ appLifecycle: 'background' })],
   ])('%s midway stops the clicks and keeps the old profile', async (_name, interrupt) => {
     const app = await launch('daf');
     await calibrate();
-    const before = disk.values.get('calibration');
+    const before = mockStorage.values.get('calibration');
     await app.set({ latencyMs: 60 });
     await press('Calibration', 'Measure');
-    await wait(1000);
+    await advanceTime(1000);
     await interrupt(app);
     const play = jest.spyOn(app.services.engine, 'play');
-    await wait(4000);
+    await advanceTime(4000);
     expect(play).not.toHaveBeenCalled();
     expect(app.phone().engineOpen).toBe(false);
     expect(screen.queryByText('Continue')).toBeNull();
-    expect(disk.values.get('calibration')).toBe(before);
+    expect(mockStorage.values.get('calibration')).toBe(before);
   });
 
   test('a measurement cannot be saved for other headphones', async () => {

@@ -3,8 +3,8 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/src/jestUtils';
 
 import { sampleLog } from '../../dev/sampleLog';
-import { calibrate, launch, openTab, press, tap, wait } from '../support/app';
-import { disk } from '../support/disk';
+import { calibrate, launch, openTab, press, tap, advanceTime } from '../support/app';
+import { mockStorage } from '../support/mockStorage';
 import { sessionOn } from '../support/sessions';
 
 const LOG = [
@@ -53,13 +53,13 @@ test.each([
 ])('deleting by %s recounts the streak, and Undo brings it back', async (_how, remove) => {
   const app = await launch('log', { log: LOG });
   await remove(entries()[1]);
-  await wait();
+  await advanceTime();
   expectStreak(1);
   expect(app.phone().widget.streakDays).toBe(1);
   expect(screen.getByLabelText('Tuesday: 0 minutes')).toBeOnTheScreen();
   await press('Undo');
   expectStreak(3);
-  expect(disk.log()).toEqual(LOG);
+  expect(mockStorage.log()).toEqual(LOG);
 });
 
 async function swipeEntry({ translationX, finalState = State.END }) {
@@ -70,7 +70,7 @@ async function swipeEntry({ translationX, finalState = State.END }) {
       { state: finalState, translationX },
     ]),
   );
-  await wait();
+  await advanceTime();
 }
 
 describe('swiping an entry', () => {
@@ -79,24 +79,24 @@ describe('swiping an entry', () => {
   test('past the threshold deletes the session', async () => {
     await launch('log', { log: [session] });
     await swipeEntry({ translationX: -200 });
-    expect(disk.log()).toEqual([]);
+    expect(mockStorage.log()).toEqual([]);
   });
 
   test('below the threshold keeps the session', async () => {
     await launch('log', { log: [session] });
     await swipeEntry({ translationX: -60 });
-    expect(disk.log()).toEqual([session]);
+    expect(mockStorage.log()).toEqual([session]);
   });
 
   test('keeps the session when the system cancels the gesture', async () => {
     await launch('log', { log: [session] });
     await swipeEntry({ translationX: -200, finalState: State.CANCELLED });
-    expect(disk.log()).toEqual([session]);
+    expect(mockStorage.log()).toEqual([session]);
   });
 });
 
 test('Clear all asks first, and keeps everything but the log', async () => {
-  disk.values.set('log/2026-01', 'damaged');
+  mockStorage.values.set('log/2026-01', 'damaged');
   await launch('settings', { log: LOG, unlocked: true });
   await press('Dismiss', '30 seconds');
   await calibrate();
@@ -106,37 +106,37 @@ test('Clear all asks first, and keeps everything but the log', async () => {
   await press('Clear all');
   await tap(screen.getAllByRole('button', { name: 'Clear all' }).at(-1));
   expect(screen.getByText('No sessions yet — start any tool.')).toBeOnTheScreen();
-  expect([...disk.values.keys()].sort()).toEqual(['calibration', 'entitlement', 'settings']);
+  expect([...mockStorage.values.keys()].sort()).toEqual(['calibration', 'entitlement', 'settings']);
 });
 
 test('midnight with the app open moves the figures and the widget', async () => {
   jest.setSystemTime(new Date('2027-03-10T23:59:55'));
   const app = await launch('', { log: [sessionOn('2027-03-10'), sessionOn('2027-03-09')] });
   expect(screen.getByLabelText('Today: 2 min')).toBeOnTheScreen();
-  await wait(8000);
+  await advanceTime(8000);
   expect(screen.getByLabelText('Today: 0 min')).toBeOnTheScreen();
   expect(app.phone().widget).toMatchObject({ streakDays: 2, todayMinutes: 0 });
 
-  await app.set({ presence: 'background' });
+  await app.set({ appLifecycle: 'background' });
   jest.setSystemTime(new Date('2027-03-12T08:00:00'));
-  await app.set({ presence: 'active' });
+  await app.set({ appLifecycle: 'active' });
   expectStreak(0);
 });
 
 test('a failed read is never an empty log', async () => {
-  disk.failsAt = (operation, key) => operation === 'read' && key.startsWith('log/');
+  mockStorage.failsAt = (operation, key) => operation === 'read' && key.startsWith('log/');
   const app = await launch('log', { log: LOG });
   expect(screen.getByText('Some saved data could not be read')).toBeOnTheScreen();
   expect(screen.queryByText(/No sessions yet/)).toBeNull();
   expect(screen.queryByTestId('streak-value')).toBeNull();
   expect(app.phone().widget).toBeNull();
-  disk.mend();
+  mockStorage.clearFailures();
   await press('Retry');
   expectStreak(3);
 });
 
 test('damage is reported once', async () => {
-  disk.values.set('log/2026-01', '{"version":1,"da');
+  mockStorage.values.set('log/2026-01', '{"version":1,"da');
   const app = await launch();
   expect(screen.getByText('Some saved data was damaged')).toBeOnTheScreen();
   await app.kill();

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import * as wording from '@/lib/wording';
+import * as wording from '@/lib/format';
 
-import { launch, openTab, press, tap, wait } from '../support/app';
-import { disk } from '../support/disk';
+import { launch, openTab, press, tap, advanceTime } from '../support/app';
+import { mockStorage } from '../support/mockStorage';
 
 const expectAt = (name) => expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
 
@@ -44,18 +44,18 @@ test.each([
 test('an unexpected error stops the sound, saves the session and offers a way back', async () => {
   const app = await launch('daf');
   await press('Start');
-  await wait(12000);
+  await advanceTime(12000);
   console.error.mockImplementationOnce(() => {});
   const broken = jest.spyOn(wording, 'clockFace').mockImplementation(() => {
     throw new Error('Broken');
   });
-  await wait(500);
+  await advanceTime(500);
   broken.mockRestore();
   console.error.mockClear();
 
   expectAt('Something went wrong');
   expect(app.phone().engineOpen).toBe(false);
-  expect(disk.log()).toMatchObject([{ durationSec: 12 }]);
+  expect(mockStorage.log()).toMatchObject([{ durationSec: 12 }]);
   await press('Go to Home');
   expectAt('Andante');
 });

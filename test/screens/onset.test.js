@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { EXERCISES } from '@/content/catalogue';
 
-import { launch, press, wait } from '../support/app';
-import { disk } from '../support/disk';
+import { launch, press, advanceTime } from '../support/app';
+import { mockStorage } from '../support/mockStorage';
 
 const [{ id, prompts }] = EXERCISES;
 
@@ -13,14 +13,14 @@ test('works on any output, and its prompts loop', async () => {
     expect(screen.getByText(prompt)).toBeOnTheScreen();
     await press('Next prompt');
   }
-  await wait(1000);
+  await advanceTime(1000);
   await app.say('sigh');
   expect(screen.getByText('1 gentle · 0 too sudden')).toBeOnTheScreen();
 });
 
 test('announces the verdict, and does not judge its own speech or a tap', async () => {
   const app = await launch(`onset/${id}`, { screenReader: true });
-  await wait(500);
+  await advanceTime(500);
   await app.say('ba');
   await press('Next prompt');
   await app.say('ba');
@@ -31,16 +31,16 @@ test('announces the verdict, and does not judge its own speech or a tap', async 
 
 test('after the background it waits for Start, and counts afresh', async () => {
   const app = await launch(`onset/${id}`);
-  await wait(8000);
+  await advanceTime(8000);
   await app.say('sigh');
-  await app.set({ presence: 'background' });
-  await app.set({ presence: 'active' });
+  await app.set({ appLifecycle: 'background' });
+  await app.set({ appLifecycle: 'active' });
   expect(screen.getByText('Not listening')).toBeOnTheScreen();
   await press('Start');
-  await wait(8000);
+  await advanceTime(8000);
   await app.say('ba');
   await press('Finish');
-  expect(disk.log()).toMatchObject([
+  expect(mockStorage.log()).toMatchObject([
     { gentleCount: 0, suddenCount: 1 },
     { gentleCount: 1, suddenCount: 0 },
   ]);

@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { button, flip, launch, openTab, practise, press, wait } from '../support/app';
-import { disk } from '../support/disk';
+import {
+  button,
+  toggleSwitch,
+  launch,
+  openTab,
+  practise,
+  press,
+  advanceTime,
+} from '../support/app';
+import { mockStorage } from '../support/mockStorage';
 
 const lit = () => screen.queryByTestId('active-syllable');
 const gaps = (times) => times.slice(1).map((time, index) => time - times[index]);
@@ -9,54 +17,54 @@ const gaps = (times) => times.slice(1).map((time, index) => time - times[index])
 test('needs no microphone or headphones, and vibrates once a beat while running', async () => {
   const app = await launch('paced', { permission: 'denied', route: 'speaker' });
   await practise(2200);
-  await wait(2000);
+  await advanceTime(2000);
   expect(gaps(app.phone().vibrations)).toEqual([500, 500, 500, 500]);
 });
 
 test('a new rate applies from the next beat, and is the one saved', async () => {
   const app = await launch('paced');
   await press('Start');
-  await wait(700);
+  await advanceTime(700);
   await press('Increase rate');
-  await wait(10000);
+  await advanceTime(10000);
   await press('Stop');
   expect(gaps(app.phone().vibrations).slice(0, 4)).toEqual([500, 500, 480, 480]);
-  expect(disk.log()).toMatchObject([{ rateSpm: 125 }]);
+  expect(mockStorage.log()).toMatchObject([{ rateSpm: 125 }]);
 });
 
 test('a pause holds the place, costs no time, and is followed by a whole beat', async () => {
   const app = await launch('paced');
   await press('Start');
-  await wait(900);
+  await advanceTime(900);
   await press('Pause');
-  await wait(30000);
+  await advanceTime(30000);
   expect(app.phone().vibrations).toHaveLength(2);
   await press('Resume');
-  await wait(499);
+  await advanceTime(499);
   expect(lit()).toHaveTextContent('have');
-  await wait(9000);
+  await advanceTime(9000);
   await press('Stop');
-  expect(disk.log()).toMatchObject([{ durationSec: 10 }]);
+  expect(mockStorage.log()).toMatchObject([{ durationSec: 10 }]);
 });
 
 test('the vibration switch gives a sample, and is the one in Settings', async () => {
   const app = await launch('paced');
-  await flip('Vibrate on each beat');
+  await toggleSwitch('Vibrate on each beat');
   await practise(2000);
   expect(app.phone().vibrations).toHaveLength(0);
   await press('Back');
   await openTab('Settings');
   expect(screen.getByRole('switch')).not.toBeChecked();
-  await flip('Vibrate on each beat');
+  await toggleSwitch('Vibrate on each beat');
   expect(app.phone().vibrations).toHaveLength(1);
 });
 
 test('a sentence can be begun again or skipped', async () => {
   await launch('paced');
   await press('Start');
-  await wait(1400);
+  await advanceTime(1400);
   await press('Repeat sentence');
-  await wait(499);
+  await advanceTime(499);
   expect(lit()).toHaveTextContent('I');
   await press('Next sentence');
   expect(lit()).toHaveTextContent('Come');
@@ -64,12 +72,12 @@ test('a sentence can be begun again or skipped', async () => {
 
 test('time to breathe counts in and rests two beats between sentences', async () => {
   await launch('paced');
-  await flip('Time to breathe');
+  await toggleSwitch('Time to breathe');
   await press('Start');
   const beats = [];
   for (let beat = 0; beat < 9; beat++) {
     beats.push(lit() ? 'say' : '-');
-    await wait(500);
+    await advanceTime(500);
   }
   expect(beats.join(' ')).toBe('- - - say say say - - say');
 });
@@ -88,7 +96,8 @@ test('a shorter set chosen while running begins at its start, and loops', async 
   await press('Start', ...Array(16).fill('Next sentence'), /^Exercise:/, /^Saying you stutter/);
   const [, count] = button(/^Exercise:/).props.accessibilityLabel.match(/1 of (\d+)$/);
   await press(...Array(count - 1).fill('Next sentence'));
-  for (let beat = 0; beat < 20 && !screen.queryByText(`1 of ${count}`); beat++) await wait(500);
+  for (let beat = 0; beat < 20 && !screen.queryByText(`1 of ${count}`); beat++)
+    await advanceTime(500);
   expect(screen.getByText(`1 of ${count}`)).toBeOnTheScreen();
 });
 
@@ -104,9 +113,9 @@ test.each([
 test('a screen reader hears sentences when fast and syllables when slow', async () => {
   const app = await launch('paced', { screenReader: true });
   await press('Start');
-  await wait(1600);
+  await advanceTime(1600);
   await press('Pause', /^Exercise:/, /^60 SPM/, 'Resume');
-  await wait(1000);
+  await advanceTime(1000);
   await press('Stop');
   expect(app.phone().announcements).toEqual([
     ...['Started', 'I have time.', 'Come on in.', 'Paused'],

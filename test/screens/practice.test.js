@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { button, launch, openTab, practise, press, wait } from '../support/app';
-import { disk } from '../support/disk';
+import { button, launch, openTab, practise, press, advanceTime } from '../support/app';
+import { mockStorage } from '../support/mockStorage';
 
 const { isAwake } = jest.requireMock('expo-keep-awake');
 
@@ -10,20 +10,20 @@ const ENDINGS = {
   Back: () => press('Back'),
   'a widget tap': (app) => app.follow('andante://home'),
   'an unplug': (app) => app.set({ route: 'speaker' }),
-  'a phone call': (app) => app.happen(() => app.services.engine.fail('interrupted')),
-  'the background': (app) => app.set({ presence: 'background' }),
-  'several at once': (app) => app.set({ route: 'bluetooth', presence: 'background' }),
+  'a phone call': (app) => app.runInAct(() => app.services.engine.fail('interrupted')),
+  'the background': (app) => app.set({ appLifecycle: 'background' }),
+  'several at once': (app) => app.set({ route: 'bluetooth', appLifecycle: 'background' }),
 };
 
 test.each(Object.keys(ENDINGS))('%s saves one session, and nothing restarts', async (ending) => {
   const app = await launch('daf');
   await press('Start');
-  await wait(11000);
+  await advanceTime(11000);
   expect(isAwake()).toBe(true);
   await ENDINGS[ending](app);
-  await app.set({ route: 'wired', presence: 'active' });
-  await wait(1000);
-  expect(disk.log()).toMatchObject([{ durationSec: 11 }]);
+  await app.set({ route: 'wired', appLifecycle: 'active' });
+  await advanceTime(1000);
+  expect(mockStorage.log()).toMatchObject([{ durationSec: 11 }]);
   expect(screen.getByText('Saved 11 sec')).toBeOnTheScreen();
   expect([app.phone().engineOpen, isAwake()]).toEqual([false, false]);
 });
@@ -39,49 +39,49 @@ test('a widget tap goes back to the one Home', async () => {
 test('the toast of a background save waits for the return', async () => {
   const app = await launch('paced');
   await press('Start');
-  await wait(61000);
-  await app.set({ presence: 'background' });
-  await wait(20000);
-  await app.set({ presence: 'active' });
+  await advanceTime(61000);
+  await app.set({ appLifecycle: 'background' });
+  await advanceTime(20000);
+  await app.set({ appLifecycle: 'active' });
   expect(screen.getByText('Saved 1 min')).toBeOnTheScreen();
 });
 
 test('a system sheet, a rotation and a clock change interrupt nothing', async () => {
   const app = await launch('daf');
   await press('Start');
-  await app.set({ presence: 'inactive' });
-  await wait(6000);
+  await app.set({ appLifecycle: 'inactive' });
+  await advanceTime(6000);
   const layout = { width: 1180, height: 820 };
   fireEvent(screen.getByRole('heading'), 'layout', { nativeEvent: { layout } });
   jest.setSystemTime(new Date('2027-03-11T02:00:00'));
-  await wait(6000);
+  await advanceTime(6000);
   await press('Stop');
-  expect(disk.log()).toMatchObject([{ durationSec: 12, localDate: '2027-03-10' }]);
+  expect(mockStorage.log()).toMatchObject([{ durationSec: 12, localDate: '2027-03-10' }]);
 });
 
 test('after a kill, the next launch saves the draft once', async () => {
   const first = await launch('paced');
   await press('Start');
-  await wait(25000);
+  await advanceTime(25000);
   await first.kill();
   const second = await launch();
   expect(screen.getByText('Saved 20 sec from last time')).toBeOnTheScreen();
   await second.kill();
   await launch();
-  expect(disk.log()).toMatchObject([{ tool: 'paced', durationSec: 20 }]);
+  expect(mockStorage.log()).toMatchObject([{ tool: 'paced', durationSec: 20 }]);
   expect(screen.queryByText(/^Saved/)).toBeNull();
 });
 
 test('a failed write never says Saved, and Retry stores the session', async () => {
   await launch('paced');
-  disk.failsAt = (operation) => operation === 'write';
+  mockStorage.failsAt = (operation) => operation === 'write';
   await practise(11000);
   expect(screen.queryByText(/^Saved/)).toBeNull();
   expect(screen.getByText('This session could not be stored yet')).toBeOnTheScreen();
-  await wait(11000);
-  disk.mend();
+  await advanceTime(11000);
+  mockStorage.clearFailures();
   await press('Back', 'Retry');
-  expect(disk.log()).toHaveLength(1);
+  expect(mockStorage.log()).toHaveLength(1);
   expect(screen.queryByText('Retry')).toBeNull();
 });
 
@@ -91,7 +91,7 @@ test('the minimum length follows Settings', async () => {
   await openTab('Home');
   await press(/^Paced speech/);
   await practise(5000);
-  expect(disk.log()).toMatchObject([{ durationSec: 5 }]);
+  expect(mockStorage.log()).toMatchObject([{ durationSec: 5 }]);
 });
 
 test('practice starts once Android’s permission dialog has gone', async () => {
@@ -99,10 +99,10 @@ test('practice starts once Android’s permission dialog has gone', async () => 
   let answer;
   app.services.microphone.request = () => new Promise((resolve) => (answer = resolve));
   await press('Start');
-  await app.set({ presence: 'background', permission: 'granted' });
-  await app.happen(() => answer('granted'));
+  await app.set({ appLifecycle: 'background', permission: 'granted' });
+  await app.runInAct(() => answer('granted'));
   expect(app.phone().engineOpen).toBe(false);
-  await app.set({ presence: 'active' });
+  await app.set({ appLifecycle: 'active' });
   expect(button('Stop')).toBeEnabled();
 });
 

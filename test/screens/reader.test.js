@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { findText } from '@/content/catalogue';
 
-import { button, flip, launch, press, tap, wait } from '../support/app';
-import { disk } from '../support/disk';
+import { button, toggleSwitch, launch, press, tap, advanceTime } from '../support/app';
+import { mockStorage } from '../support/mockStorage';
 
 const PATH = 'read/not-the-usual';
 const WORDS = findText('not-the-usual').body.split(/\s+/);
@@ -26,9 +26,9 @@ test('lights every word in turn, saves at the end and never asks for the microph
   await press('Decrease pace', 'Start');
   for (const index of WORDS.keys()) {
     expectAtWord(index);
-    await wait(500);
+    await advanceTime(500);
   }
-  expect(disk.log()).toMatchObject([
+  expect(mockStorage.log()).toMatchObject([
     { textId: 'not-the-usual', wpm: 120, delayMs: null, durationSec: WORDS.length >> 1 },
   ]);
   expect(app.phone().permission).toBe('undetermined');
@@ -39,7 +39,7 @@ test('lights every word in turn, saves at the end and never asks for the microph
 test('a tap on a word and "Back a sentence" move the place', async () => {
   await launch(PATH);
   await press('Start');
-  await wait(20 * WORD_MS);
+  await advanceTime(20 * WORD_MS);
   await tap(screen.getAllByText(WORDS[5], { includeHiddenElements: true })[0]);
   expectAtWord(5);
   await press('Back a sentence');
@@ -51,15 +51,15 @@ test('a tap on a word and "Back a sentence" move the place', async () => {
 test('keeps its place through the background and a purchase, which switches DAF on', async () => {
   const app = await launch(PATH);
   await press('Start');
-  await wait(4.5 * WORD_MS);
-  await app.set({ presence: 'background' });
-  await wait(3000);
-  await app.set({ presence: 'active' });
+  await advanceTime(4.5 * WORD_MS);
+  await app.set({ appLifecycle: 'background' });
+  await advanceTime(3000);
+  await app.set({ appLifecycle: 'active' });
   await press('Resume');
-  await flip(/locked/);
-  await wait(500);
+  await toggleSwitch(/locked/);
+  await advanceTime(500);
   await press(/^Buy/);
-  await wait(500);
+  await advanceTime(500);
   expectAtWord(4);
   expect(screen.getByRole('switch')).toBeChecked();
   expect(app.phone().engineOpen).toBe(false);
@@ -69,8 +69,8 @@ describe('with DAF', () => {
   async function readWithDaf() {
     const app = await launch(PATH, { unlocked: true });
     await press('Start');
-    await flip('DAF while reading');
-    await wait(11000);
+    await toggleSwitch('DAF while reading');
+    await advanceTime(11000);
     expect(app.phone().engineOpen).toBe(true);
     return app;
   }
@@ -82,24 +82,24 @@ describe('with DAF', () => {
     await press('Resume', 'Presets and level', '100 ms', 'Close', 'Increase delay');
     expect(app.phone().engineOpen).toBe(true);
     await press('Finish');
-    expect(disk.log()).toMatchObject([{ dafWhileReading: true, delayMs: 105 }]);
+    expect(mockStorage.log()).toMatchObject([{ dafWhileReading: true, delayMs: 105 }]);
   });
 
   test('switched off before the end, no delay is saved', async () => {
     const app = await readWithDaf();
-    await flip('DAF while reading');
+    await toggleSwitch('DAF while reading');
     expect(app.phone().engineOpen).toBe(false);
     await press('Finish');
-    expect(disk.log()).toMatchObject([{ dafWhileReading: false, delayMs: null }]);
+    expect(mockStorage.log()).toMatchObject([{ dafWhileReading: false, delayMs: null }]);
   });
 
   test('an unplug stops, saves and warns', async () => {
     const app = await readWithDaf();
     await app.set({ route: 'speaker' });
-    expect(disk.log()).toMatchObject([{ dafWhileReading: true, durationSec: 11 }]);
+    expect(mockStorage.log()).toMatchObject([{ dafWhileReading: true, durationSec: 11 }]);
     expect(screen.getByText('The speaker would feed back')).toBeOnTheScreen();
     expect(button('Resume')).toBeDisabled();
-    await flip('DAF while reading');
+    await toggleSwitch('DAF while reading');
     expect(button('Resume')).toBeEnabled();
   });
 
@@ -110,7 +110,7 @@ describe('with DAF', () => {
     await launch(PATH, { unlocked: true, ...state });
     expect(screen.queryByText(words)).toBeNull();
     await press('Start');
-    await flip('DAF while reading');
+    await toggleSwitch('DAF while reading');
     expect(screen.getByText(words)).toBeOnTheScreen();
     expect(screen.getByRole('switch')).not.toBeChecked();
     expect(button('Pause')).toBeEnabled();
@@ -123,23 +123,23 @@ describe('enabling DAF mid-session through the Android permission dialog', () =>
     let resolveRequest;
     app.services.microphone.request = () => new Promise((resolve) => (resolveRequest = resolve));
     await press('Start');
-    await wait(8000);
-    await flip('DAF while reading');
-    await app.set({ presence: 'background' });
-    await wait(5000);
-    await app.happen(() => resolveRequest(permission));
-    await app.set({ presence: 'active', permission });
-    await wait(8000);
+    await advanceTime(8000);
+    await toggleSwitch('DAF while reading');
+    await app.set({ appLifecycle: 'background' });
+    await advanceTime(5000);
+    await app.runInAct(() => resolveRequest(permission));
+    await app.set({ appLifecycle: 'active', permission });
+    await advanceTime(8000);
     await press('Finish');
   }
 
   test('a grant continues the same session with DAF', async () => {
     await answerPermissionDialog('granted');
-    expect(disk.log()).toMatchObject([{ durationSec: 16, dafWhileReading: true }]);
+    expect(mockStorage.log()).toMatchObject([{ durationSec: 16, dafWhileReading: true }]);
   });
 
   test('a denial continues the same session without DAF', async () => {
     await answerPermissionDialog('denied');
-    expect(disk.log()).toMatchObject([{ durationSec: 16, dafWhileReading: false }]);
+    expect(mockStorage.log()).toMatchObject([{ durationSec: 16, dafWhileReading: false }]);
   });
 });

@@ -1,30 +1,30 @@
 import { screen } from '@testing-library/react-native';
 
-import { button, calibrate, launch, openTab, press, tap, wait } from '../support/app';
-import { disk } from '../support/disk';
+import { button, calibrate, launch, openTab, press, tap, advanceTime } from '../support/app';
+import { mockStorage } from '../support/mockStorage';
 import { sessionOn } from '../support/sessions';
 
 const UNREACHABLE = 'Store not reachable, try later';
-const isUnlocked = () => disk.data('entitlement')?.unlocked === true;
+const isUnlocked = () => mockStorage.data('entitlement')?.unlocked === true;
 
 async function ask(name, state, path = 'unlock') {
   const app = await launch(path, state);
-  await wait(500);
+  await advanceTime(500);
   await press(name);
-  await wait(500);
+  await advanceTime(500);
   return app;
 }
 
 test('a purchase goes on to the item that was tapped, and its token is kept apart', async () => {
   const app = await launch('onset');
   await tap(screen.getByTestId('exercise-4'));
-  await wait(500);
+  await advanceTime(500);
   expect(screen.getByText('Needs wired or USB headphones')).toBeOnTheScreen();
   await press('Buy for £9.99');
-  await wait(500);
+  await advanceTime(500);
   expect(screen.getByText(/^Exercise 4/)).toBeOnTheScreen();
   expect(app.phone().purchaseToken).toBe('test-purchase-token');
-  expect([...disk.values.values()].join()).not.toContain('test-purchase-token');
+  expect([...mockStorage.values.values()].join()).not.toContain('test-purchase-token');
 });
 
 test('a link to a locked text opens Unlock, then the text', async () => {
@@ -38,7 +38,7 @@ test('a pending purchase disables nothing, and unlocks when approved', async () 
   expect(button(/^Buy/)).toBeEnabled();
   expect(isUnlocked()).toBe(false);
   await press('Close');
-  await app.happen(app.services.billing.approve);
+  await app.runInAct(app.services.billing.approve);
   expect(isUnlocked()).toBe(true);
 });
 
@@ -55,7 +55,7 @@ test('a cancelled purchase changes nothing', async () => {
   await ask(/^Buy/, { storeScript: 'cancelled' });
   expect(button(/^Buy/)).toBeEnabled();
   expect(screen.queryByText(UNREACHABLE)).toBeNull();
-  expect(disk.values.size).toBe(0);
+  expect(mockStorage.values.size).toBe(0);
 });
 
 test('with no price there is no Buy, but Retry and Restore', async () => {
@@ -64,14 +64,14 @@ test('with no price there is no Buy, but Retry and Restore', async () => {
   expect(button('Buy')).toBeDisabled();
   await app.set({ storeScript: 'purchased' });
   await press('Retry');
-  await wait(500);
+  await advanceTime(500);
   expect(button('Buy for £9.99')).toBeEnabled();
   expect(screen.queryByText(UNREACHABLE)).toBeNull();
 });
 
 test('a price that never comes is given up on', async () => {
   await launch('unlock', { storeDelayMs: 60000 });
-  await wait(10000);
+  await advanceTime(10000);
   expect(screen.getByText(UNREACHABLE)).toBeOnTheScreen();
 });
 
@@ -79,11 +79,11 @@ test.each([/^Buy/, 'Restore'])(
   'a slow %s times out, and its late success unlocks',
   async (name) => {
     await ask(name, { storeScript: 'slow', ownsUnlock: name === 'Restore' });
-    await wait(9000);
+    await advanceTime(9000);
     expect(screen.queryByText(UNREACHABLE)).toBeNull();
-    await wait(1000);
+    await advanceTime(1000);
     expect(screen.getByText(UNREACHABLE)).toBeOnTheScreen();
-    await wait(5000);
+    await advanceTime(5000);
     expect(isUnlocked()).toBe(true);
     expect(screen.queryByText('Unlock everything')).toBeNull();
   },
@@ -91,10 +91,10 @@ test.each([/^Buy/, 'Restore'])(
 
 test('the limit does not run under the store’s own sheet', async () => {
   const app = await ask(/^Buy/, { storeScript: 'slow' });
-  await app.set({ presence: 'background' });
-  await wait(12000);
-  await app.set({ presence: 'active' });
-  await wait(1000);
+  await app.set({ appLifecycle: 'background' });
+  await advanceTime(12000);
+  await app.set({ appLifecycle: 'active' });
+  await advanceTime(1000);
   expect(button(/^Buy/)).toBeBusy();
   expect(screen.queryByText(UNREACHABLE)).toBeNull();
 });
@@ -102,10 +102,10 @@ test('the limit does not run under the store’s own sheet', async () => {
 test('buying what is already owned is a success, even if the token cannot be kept', async () => {
   const app = await launch('unlock', { ownsUnlock: true, storeScript: 'cancelled' });
   app.services.installMarker.savePurchaseToken = () => Promise.reject(new Error('Full'));
-  await wait(500);
+  await advanceTime(500);
   expect(isUnlocked()).toBe(false);
   await press(/^Buy/);
-  await wait(500);
+  await advanceTime(500);
   expect(isUnlocked()).toBe(true);
 });
 
@@ -136,12 +136,12 @@ test('a backup brings the log and settings, and neither unlock nor calibration',
 test('a purchased exercise opens the microphone only after the store sheet closes', async () => {
   const app = await launch('onset');
   await tap(screen.getByTestId('exercise-4'));
-  await wait(500);
+  await advanceTime(500);
   await press(/^Buy/);
-  await app.set({ presence: 'background' });
-  await wait(500);
-  await wait(500);
+  await app.set({ appLifecycle: 'background' });
+  await advanceTime(500);
+  await advanceTime(500);
   expect(app.phone().engineOpen).toBe(false);
-  await app.set({ presence: 'active' });
+  await app.set({ appLifecycle: 'active' });
   expect(screen.getByText('Listening')).toBeOnTheScreen();
 });

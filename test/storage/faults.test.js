@@ -6,11 +6,14 @@ import { createStores } from '@/stores/stores';
 import { createPhone } from '../../dev/phone';
 import { seedLog } from '../../dev/seed';
 import { createStandIns } from '../../dev/standIns';
-import { disk } from '../support/disk';
+import { mockStorage } from '../support/mockStorage';
 import { sessionOn } from '../support/sessions';
 import formatOne from './format-1.json';
 
-jest.mock('@react-native-async-storage/async-storage', () => require('../support/disk').disk);
+jest.mock(
+  '@react-native-async-storage/async-storage',
+  () => require('../support/mockStorage').mockStorage,
+);
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 const MARCH = ['2026-03-09', '2026-03-05', '2026-03-01'].map((day) => sessionOn(day));
@@ -25,10 +28,11 @@ async function open(adjust = () => {}) {
   return stores;
 }
 
-beforeEach(disk.wipe);
+beforeEach(mockStorage.wipe);
 
 test('everything stored in format 1 opens whole', async () => {
-  for (const [key, value] of Object.entries(formatOne)) disk.values.set(key, JSON.stringify(value));
+  for (const [key, value] of Object.entries(formatOne))
+    mockStorage.values.set(key, JSON.stringify(value));
   const stores = await open();
   for (const name of ['settings', 'calibration', 'entitlement']) {
     expect(stores[name].getState().value).toEqual(formatOne[name].data);
@@ -47,12 +51,12 @@ describe.each([
   test('loses and doubles no stored session', async () => {
     const [draft, added] = [sessionOn('2026-03-10'), sessionOn('2026-03-11')];
     for (let at = 0, calls = Infinity; at < calls; at++) {
-      disk.wipe();
+      mockStorage.reset();
       await seedLog([...MARCH, FEBRUARY]);
-      disk.values.set('log/2026-02', disk.values.get('log/2026-02').slice(0, -1));
-      disk.values.set(`draft/${draft.id}`, encode([draft]));
+      mockStorage.values.set('log/2026-02', mockStorage.values.get('log/2026-02').slice(0, -1));
+      mockStorage.values.set(`draft/${draft.id}`, encode([draft]));
       calls = 0;
-      disk.failsAt = () => fails(calls++, at);
+      mockStorage.failsAt = () => fails(calls++, at);
 
       const { log } = await open();
       await log.keepDraft({ ...added, durationSec: 10 });
@@ -60,7 +64,7 @@ describe.each([
       const confirmed = log.getState().sessions.includes(added);
       await log.remove(MARCH[1]);
 
-      disk.mend();
+      mockStorage.clearFailures();
       const { sessions } = (await open()).log.getState();
       const certain = [MARCH[0], MARCH[2], FEBRUARY, draft, ...(confirmed ? [added] : [])];
       expect(sessions).toEqual(expect.arrayContaining(certain));
@@ -76,15 +80,15 @@ test('saves racing deletes and reloads end as if done in turn', async () => {
     { maxLength: 14 },
   );
   const property = fc.asyncProperty(steps, async (actions) => {
-    disk.wipe();
+    mockStorage.reset();
     const { log } = await open();
     const expected = new Set();
     for (const [action, session] of actions) {
       expected[{ add: 'add', remove: 'delete', clear: 'clear', load: 'has' }[action]](session);
     }
     await Promise.all(actions.map(([action, session]) => log[action](session)));
-    expect(ids(disk.log())).toEqual(ids([...expected]));
-    expect(log.getState().sessions).toEqual(disk.log());
+    expect(ids(mockStorage.log())).toEqual(ids([...expected]));
+    expect(log.getState().sessions).toEqual(mockStorage.log());
   });
   await fc.assert(property, { seed: 5, numRuns: 150 });
 });
@@ -92,20 +96,24 @@ test('saves racing deletes and reloads end as if done in turn', async () => {
 test('text cut at any point keeps each whole entry, and is set aside', async () => {
   const text = encode(MARCH);
   for (let length = 0; length < text.length; length += 7) {
-    disk.wipe();
+    mockStorage.reset();
     const cut = text.slice(0, length);
-    disk.values.set('log/2026-03', cut);
+    mockStorage.values.set('log/2026-03', cut);
     await open();
-    expect(disk.log()).toEqual(MARCH.filter((session) => cut.includes(JSON.stringify(session))));
-    expect(disk.keysUnder('set-aside/').map((key) => disk.values.get(key))).toEqual([cut]);
+    expect(mockStorage.log()).toEqual(
+      MARCH.filter((session) => cut.includes(JSON.stringify(session))),
+    );
+    expect(mockStorage.keysUnder('set-aside/').map((key) => mockStorage.values.get(key))).toEqual([
+      cut,
+    ]);
   }
 });
 
 test('a bad entry or setting is dropped alone', async () => {
   const bad = [null, { durationSec: -1 }, { startedAt: 'soon' }, { localDate: '2026-04-01' }];
   const entries = bad.map((fields) => fields && { ...sessionOn('2026-03-02'), ...fields });
-  disk.values.set('log/2026-03', encode([...entries, ...MARCH]));
-  disk.values.set('settings', encode({ dafDelayMs: 9000, readWpm: 90 }));
+  mockStorage.values.set('log/2026-03', encode([...entries, ...MARCH]));
+  mockStorage.values.set('settings', encode({ dafDelayMs: 9000, readWpm: 90 }));
   const { log, settings, repairs } = await open();
   expect(log.getState().sessions).toEqual(MARCH);
   expect(settings.getState().value).toMatchObject({ dafDelayMs: 75, readWpm: 90 });
@@ -114,33 +122,36 @@ test('a bad entry or setting is dropped alone', async () => {
 
 test('a newer format is left as it is, and a new session waits as a draft', async () => {
   const newer = JSON.stringify({ version: 2, entries: 'unknown' });
-  disk.values.set('log/2026-03', newer).set('settings', newer);
+  mockStorage.values.set('log/2026-03', newer).set('settings', newer);
   const { log, settings } = await open();
   await log.add(MARCH[0]);
   await settings.change({ readWpm: 90 });
   expect(log.getState()).toMatchObject({ readTrouble: 'newer', summary: null });
-  expect([disk.values.get('log/2026-03'), disk.values.get('settings')]).toEqual([newer, newer]);
-  expect(disk.data(`draft/${MARCH[0].id}`)).toEqual([MARCH[0]]);
+  expect([mockStorage.values.get('log/2026-03'), mockStorage.values.get('settings')]).toEqual([
+    newer,
+    newer,
+  ]);
+  expect(mockStorage.data(`draft/${MARCH[0].id}`)).toEqual([MARCH[0]]);
 });
 
 test('a listed key that reads as null is not written over', async () => {
-  disk.values.set('log/2026-03', null);
+  mockStorage.values.set('log/2026-03', null);
   const { log } = await open();
   await log.add(MARCH[0]);
   expect(log.getState().readTrouble).toBe('unreadable');
-  expect(disk.values.get('log/2026-03')).toBeNull();
+  expect(mockStorage.values.get('log/2026-03')).toBeNull();
 });
 
 test('a setting changed while storage is down joins the stored ones later', async () => {
-  disk.values.set('settings', encode({ readWpm: 90 }));
-  disk.failsAt = () => true;
+  mockStorage.values.set('settings', encode({ readWpm: 90 }));
+  mockStorage.failsAt = () => true;
   const { settings } = await open();
   expect(await settings.change({ dafDelayMs: 100 })).toBe(false);
-  disk.mend();
+  mockStorage.clearFailures();
   await settings.retry();
-  expect(disk.data('settings')).toMatchObject({ readWpm: 90, dafDelayMs: 100 });
+  expect(mockStorage.data('settings')).toMatchObject({ readWpm: 90, dafDelayMs: 100 });
   expect(settings.getState()).toEqual({
-    value: disk.data('settings'),
+    value: mockStorage.data('settings'),
     readTrouble: null,
     writeFailed: false,
   });
@@ -148,7 +159,7 @@ test('a setting changed while storage is down joins the stored ones later', asyn
 
 test('an unreadable install marker withdraws no purchase', async () => {
   const stored = encode({ unlocked: true }, 'first-install');
-  disk.values.set('entitlement', stored);
+  mockStorage.values.set('entitlement', stored);
   const { entitlement } = await open(({ installMarker }) =>
     jest.spyOn(installMarker, 'getInstallId').mockRejectedValueOnce().mockRejectedValueOnce(),
   );

@@ -6,18 +6,18 @@ import { App } from '@/App';
 import { createPhone } from '../../dev/phone';
 import { seedLog, seedUnlock } from '../../dev/seed';
 import { createStandIns } from '../../dev/standIns';
-import { disk } from './disk';
+import { mockStorage } from './mockStorage';
 
 const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-03-10T15:00:00') });
   Dimensions.set({ window: PHONE, screen: PHONE });
-  disk.wipe();
+  mockStorage.reset();
 });
 
 /** In short steps, so that the screens redraw along the way as they would on a phone. */
-export async function wait(ms = 0) {
+export async function advanceTime(ms = 0) {
   let left = ms;
   do {
     await act(() => jest.advanceTimersByTimeAsync(Math.min(left, 1000)));
@@ -29,7 +29,7 @@ export const button = (name) => screen.getByRole('button', { name });
 
 export async function tap(element) {
   fireEvent.press(element);
-  await wait();
+  await advanceTime();
 }
 
 export async function press(...names) {
@@ -38,7 +38,7 @@ export async function press(...names) {
 
 /** The role is `button` on iOS and `tab` on Android. */
 export const openTab = (name) => tap(screen.getByRole(/^(button|tab)$/, { name }));
-export const flip = (name) => tap(screen.getByRole('switch', { name }));
+export const toggleSwitch = (name) => tap(screen.getByRole('switch', { name }));
 
 /** Opens the app at a link, on a scripted phone with the given state. */
 export async function launch(path = '', { log = [], unlocked = false, ...state } = {}) {
@@ -54,36 +54,36 @@ export async function launch(path = '', { log = [], unlocked = false, ...state }
     return { remove() {} };
   });
   const { unmount } = render(<App services={services} />);
-  await wait();
-  await wait(100);
+  await advanceTime();
+  await advanceTime(100);
 
-  const happen = async (event) => {
+  const runInAct = async (event) => {
     await act(async () => event());
-    await wait();
+    await advanceTime();
   };
   return {
     services,
-    happen,
+    runInAct,
     phone: phone.getState,
-    set: (change) => happen(() => phone.setState(change)),
-    follow: (link) => happen(() => onLink({ url: link })),
+    set: (change) => runInAct(() => phone.setState(change)),
+    follow: (link) => runInAct(() => onLink({ url: link })),
     async say(voice) {
       phone.say(voice);
-      await wait(2500);
+      await advanceTime(2500);
     },
     /** Ends the app with no chance to write anything. */
     async kill() {
-      disk.failsAt = () => true;
+      mockStorage.failsAt = () => true;
       unmount();
-      await wait();
-      disk.mend();
+      await advanceTime();
+      mockStorage.clearFailures();
     },
   };
 }
 
 export async function measure() {
   await press('Measure');
-  await wait(4000);
+  await advanceTime(4000);
 }
 
 export async function calibrate() {
@@ -94,6 +94,6 @@ export async function calibrate() {
 
 export async function practise(ms) {
   await press('Start');
-  await wait(ms);
+  await advanceTime(ms);
   await press('Stop');
 }

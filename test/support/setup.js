@@ -11,7 +11,7 @@ afterEach(() => expect(console.error).not.toHaveBeenCalled());
 const { warn } = console;
 console.warn = (text, ...rest) => /scrollable node handle/.test(text) || warn(text, ...rest);
 
-jest.mock('@react-native-async-storage/async-storage', () => require('./disk').disk);
+jest.mock('@react-native-async-storage/async-storage', () => require('./mockStorage').mockStorage);
 jest.mock('react-native-reanimated', () => {
   const reanimated = jest.requireActual('react-native-reanimated');
   const { withWorkletCheck } = require('./withWorkletCheck');

@@ -31,7 +31,7 @@ export function StorageWarnings() {
         <Banner
           icon="alert-circle"
           {...WARNINGS[trouble]}
-          action={{ label: 'Retry', run: () => retryStorage(stores) }}
+          action={{ label: 'Retry', onPress: () => retryStorage(stores) }}
         />
       )}
       {repaired && (
@@ -39,7 +39,7 @@ export function StorageWarnings() {
           icon="construct"
           title="Some saved data was damaged"
           detail="Everything readable was kept, and the rest was set aside."
-          action={{ label: 'Dismiss', run: () => stores.repairs.setState({ unseen: false }) }}
+          action={{ label: 'Dismiss', onPress: () => stores.repairs.setState({ unseen: false }) }}
         />
       )}
     </>

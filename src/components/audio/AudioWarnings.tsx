@@ -64,7 +64,7 @@ export function AudioWarnings({ problems }: { problems: AudioProblem[] }) {
     <Banner
       key={problem}
       {...WARNINGS[problem]}
-      action={problem === 'denied' ? { label: 'Open settings', run: openSettings } : undefined}
+      action={problem === 'denied' ? { label: 'Open settings', onPress: openSettings } : undefined}
     />
   ));
 }

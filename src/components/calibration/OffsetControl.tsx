@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Quantity, Row, Stepper, useSurface, Words } from '@/components/ui';
+import { Quantity, Row, Stepper, useSurface, AppText } from '@/components/ui';
 import { OFFSET_MS } from '@/lib/ranges';
-import { signed } from '@/lib/wording';
+import { formatSignedNumber } from '@/lib/format';
 import { CORNER, GAP } from '@/theme';
 
 interface Props {
@@ -20,15 +20,15 @@ export function OffsetControl({ offsetMs, onChange }: Props) {
         range={OFFSET_MS}
         onChange={onChange}
       >
-        <Quantity value={signed(offsetMs)} unit="ms offset" />
+        <Quantity value={formatSignedNumber(offsetMs)} unit="ms offset" />
       </Stepper>
       <Row spread>
-        <Words as="small" tone="soft" style={styles.caption}>
+        <AppText variant="small" tone="soft" style={styles.caption}>
           Echo later
-        </Words>
-        <Words as="small" tone="soft" style={styles.caption}>
+        </AppText>
+        <AppText variant="small" tone="soft" style={styles.caption}>
           Echo sooner
-        </Words>
+        </AppText>
       </Row>
     </View>
   );

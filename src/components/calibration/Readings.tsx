@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Row, useSurface, Words } from '@/components/ui';
+import { Row, useSurface, AppText } from '@/components/ui';
 import { READINGS_NEEDED } from '@/lib/calibration/readings';
 import { CORNER, GAP } from '@/theme';
 
@@ -13,12 +13,12 @@ function Reading({ number, ms }: { number: number; ms?: number }) {
       aria-label={`Reading ${number}: ${ms === undefined ? 'not taken' : `${ms} milliseconds`}`}
       style={[styles.reading, useSurface(tone)]}
     >
-      <Words as="subheading" tone={tone ?? 'soft'} maxFontSizeMultiplier={1.3}>
+      <AppText variant="subheading" tone={tone ?? 'soft'} maxFontSizeMultiplier={1.3}>
         {ms ?? '·'}
-      </Words>
-      <Words as="small" tone="soft" maxFontSizeMultiplier={1.3}>
+      </AppText>
+      <AppText variant="small" tone="soft" maxFontSizeMultiplier={1.3}>
         ms
-      </Words>
+      </AppText>
     </View>
   );
 }

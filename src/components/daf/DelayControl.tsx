@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { Choice, Icon, Row, Slider, Stepper, Words } from '@/components/ui';
+import { Chip, Icon, Row, Slider, Stepper, AppText } from '@/components/ui';
 import { useSetting } from '@/hooks/useStores';
 import type { DelayPlan } from '@/lib/delay';
 import { DELAY_MS, DELAY_PRESETS_MS, LEVEL_DB } from '@/lib/ranges';
-import { signed } from '@/lib/wording';
+import { formatSignedNumber } from '@/lib/format';
 import { GAP } from '@/theme';
 
 function FloorNote({ delayMs, range }: DelayPlan) {
@@ -14,9 +14,9 @@ function FloorNote({ delayMs, range }: DelayPlan) {
   const text = range.min > DELAY_MS.max ? beyondRange : note;
   // The line is kept while empty, so that reaching the floor moves nothing under the finger.
   return (
-    <Words as="small" tone="warning" centred>
+    <AppText variant="small" tone="warning" centred>
       {delayMs === range.min ? text : ' '}
-    </Words>
+    </AppText>
   );
 }
 
@@ -41,12 +41,12 @@ export function DelayControl({ plan, brief }: { plan: DelayPlan; brief?: boolean
         <>
           <Row gap={GAP.small}>
             {DELAY_PRESETS_MS.map((preset) => (
-              <Choice
+              <Chip
                 key={preset}
                 fit="even"
                 text={String(preset)}
                 label={`${preset} ms`}
-                chosen={preset === plan.delayMs}
+                selected={preset === plan.delayMs}
                 disabled={preset < plan.range.min}
                 onPress={() => setDelayMs(preset)}
               />
@@ -54,9 +54,9 @@ export function DelayControl({ plan, brief }: { plan: DelayPlan; brief?: boolean
           </Row>
           <Row gap={GAP.small}>
             <Icon name="volume-medium-outline" tone="soft" size={22} />
-            <Words tone="soft" aria-hidden>
+            <AppText tone="soft" aria-hidden>
               Level
-            </Words>
+            </AppText>
             <Slider
               label="Level"
               unit="decibels"
@@ -64,9 +64,9 @@ export function DelayControl({ plan, brief }: { plan: DelayPlan; brief?: boolean
               range={LEVEL_DB}
               onChange={setLevelDb}
             />
-            <Words as="small" tone="soft" tabular aria-hidden style={styles.level}>
-              {signed(levelDb)} dB
-            </Words>
+            <AppText variant="small" tone="soft" tabular aria-hidden style={styles.level}>
+              {formatSignedNumber(levelDb)} dB
+            </AppText>
           </Row>
         </>
       )}

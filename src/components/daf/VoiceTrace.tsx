@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { Row, Words } from '@/components/ui';
+import { Row, AppText } from '@/components/ui';
 import { type Tone, useTone } from '@/theme';
 
 const MovingPath = Animated.createAnimatedComponent(Path);
@@ -33,9 +33,9 @@ function Lane({ name, tone, levels, lateMs }: LaneProps) {
 
   return (
     <Row>
-      <Words as="caps" tone={tone} maxFontSizeMultiplier={1.1} style={styles.name}>
+      <AppText variant="caps" tone={tone} maxFontSizeMultiplier={1.1} style={styles.name}>
         {name}
-      </Words>
+      </AppText>
       <View style={styles.bars}>
         <Svg
           width="100%"

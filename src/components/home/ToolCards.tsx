@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { TOOLS } from '@/components/practice/tools';
-import { Glow, IconDisc, Row, Tappable, useSurface, Words } from '@/components/ui';
+import { Glow, IconDisc, Row, AppPressable, useSurface, AppText } from '@/components/ui';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useFrame } from '@/hooks/useFrame';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { Tool } from '@/lib/records';
 import { CORNER, GAP, useTone } from '@/theme';
 
-import { Motif } from './Motif';
+import { ToolIllustration } from './ToolIllustration';
 
 const SCREENS = { daf: 'Daf', paced: 'Paced', onset: 'OnsetList', read: 'ReadList' } as const;
 const CORNER_LIGHT = { cx: 0, cy: 0, rx: 130, ry: 130 };
@@ -20,7 +20,7 @@ function ToolCard({ tool }: { tool: Tool }) {
   const scale = isTablet ? 1.3 : isCompact ? 0.85 : 1;
 
   return (
-    <Tappable
+    <AppPressable
       aria-label={`${name}. ${gist}`}
       onPress={() => navigation.navigate(SCREENS[tool])}
       style={[styles.card, useSurface(), { padding: GAP.large * scale * scale }]}
@@ -28,17 +28,17 @@ function ToolCard({ tool }: { tool: Tool }) {
       <Glow colour={useTone(tool)} strength={0.2} shape={CORNER_LIGHT} />
       <Row spread gap={GAP.tight}>
         <IconDisc name={icon} tone={tool} size={48 * scale} />
-        <Motif tool={tool} width={62 * scale * scale} />
+        <ToolIllustration tool={tool} width={62 * scale * scale} />
       </Row>
       <View style={styles.text}>
-        <Words as="subheading" scale={scale}>
+        <AppText variant="subheading" scale={scale}>
           {name}
-        </Words>
-        <Words as={isTablet ? 'body' : 'small'} tone="soft">
+        </AppText>
+        <AppText variant={isTablet ? 'body' : 'small'} tone="soft">
           {gist}
-        </Words>
+        </AppText>
       </View>
-    </Tappable>
+    </AppPressable>
   );
 }
 

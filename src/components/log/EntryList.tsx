@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
-import { GroupLabel, QuietMessage, usePagePadding } from '@/components/ui';
+import { GroupLabel, EmptyView, usePagePadding } from '@/components/ui';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useLog } from '@/hooks/useStores';
 import { dayHeading } from '@/lib/log/days';
@@ -33,10 +33,10 @@ export function EntryList({ header }: { header?: ReactElement }) {
         ListHeaderComponent={header}
         ListEmptyComponent={
           wholeLogRead ? (
-            <QuietMessage
+            <EmptyView
               icon="stats-chart"
               title="No sessions yet — start any tool."
-              action={{ label: 'Choose a tool', run: goHome }}
+              action={{ label: 'Choose a tool', onPress: goHome }}
             />
           ) : null
         }

@@ -1,10 +1,10 @@
 import { TOOLS } from '@/components/practice/tools';
-import { PillButton, Row, Sheet, Words } from '@/components/ui';
+import { PillButton, Row, Sheet, AppText } from '@/components/ui';
 import { useLog, useStores } from '@/hooks/useStores';
 import { dayHeading } from '@/lib/log/days';
-import { sessionFacts } from '@/lib/log/describe';
+import { formatSessionDetails } from '@/lib/log/describe';
 import type { Session } from '@/lib/records';
-import { exactLength } from '@/lib/wording';
+import { formatExactDuration } from '@/lib/format';
 
 export function EntrySheet({ session, onClose }: { session: Session; onClose(): void }) {
   const { log } = useStores();
@@ -17,12 +17,12 @@ export function EntrySheet({ session, onClose }: { session: Session; onClose(): 
 
   return (
     <Sheet title={TOOLS[session.tool].name} onClose={onClose}>
-      <Words as="title" tone={session.tool}>
-        {exactLength(session.durationSec)}
-      </Words>
-      <Words tone="soft">
-        {dayHeading(session.localDate, today)} · {sessionFacts(session)}
-      </Words>
+      <AppText variant="title" tone={session.tool}>
+        {formatExactDuration(session.durationSec)}
+      </AppText>
+      <AppText tone="soft">
+        {dayHeading(session.localDate, today)} · {formatSessionDetails(session)}
+      </AppText>
       <Row>
         <PillButton label="Delete session" icon="trash" tone="danger" onPress={remove} />
       </Row>

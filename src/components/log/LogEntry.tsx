@@ -1,9 +1,9 @@
 import { TOOLS } from '@/components/practice/tools';
-import { IconDisc, ListRow, Words } from '@/components/ui';
+import { IconDisc, ListRow, AppText } from '@/components/ui';
 import { useStores } from '@/hooks/useStores';
-import { sessionFacts } from '@/lib/log/describe';
+import { formatSessionDetails } from '@/lib/log/describe';
 import type { Session } from '@/lib/records';
-import { lengthInWords } from '@/lib/wording';
+import { formatRoundedDuration } from '@/lib/format';
 
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -15,8 +15,8 @@ interface Props {
 export function LogEntry({ session, onOpen }: Props) {
   const { log } = useStores();
   const { name, icon } = TOOLS[session.tool];
-  const facts = sessionFacts(session);
-  const length = lengthInWords(session.durationSec);
+  const facts = formatSessionDetails(session);
+  const length = formatRoundedDuration(session.durationSec);
   const deleteSession = () => log.remove(session);
 
   return (
@@ -27,7 +27,7 @@ export function LogEntry({ session, onOpen }: Props) {
         detail={facts}
         aria-label={`${name}, ${length}, ${facts}`}
         leading={<IconDisc name={icon} tone={session.tool} />}
-        trailing={<Words as="action">{length}</Words>}
+        trailing={<AppText variant="action">{length}</AppText>}
         onPress={() => onOpen(session)}
         accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
         onAccessibilityAction={({ nativeEvent }) =>

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Icon, Row, Words } from '@/components/ui';
+import { Icon, Row, AppText } from '@/components/ui';
 import { GAP, SPRING } from '@/theme';
 
 const ACTIVATION_THRESHOLD_DP = 12;
@@ -57,9 +57,9 @@ export function SwipeToDelete({ onDelete, children }: Props) {
           {isSwiping && (
             <Row gap={GAP.small} style={styles.deleteLabel}>
               <Icon name="trash" tone="danger" />
-              <Words as="strong" tone="danger">
+              <AppText variant="strong" tone="danger">
                 Delete
-              </Words>
+              </AppText>
             </Row>
           )}
         </Animated.View>

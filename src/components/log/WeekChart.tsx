@@ -3,12 +3,12 @@ import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { Words } from '@/components/ui';
+import { AppText } from '@/components/ui';
 import { useFrame } from '@/hooks/useFrame';
 import { useLog } from '@/hooks/useStores';
 import { noonOf } from '@/lib/log/days';
 import type { DayTotal } from '@/lib/log/summary';
-import { counted } from '@/lib/wording';
+import { formatCount } from '@/lib/format';
 import { GAP, usePalette } from '@/theme';
 
 const SLIVER = 6;
@@ -23,8 +23,8 @@ function DayBar({ day, height, isToday }: { day: DayTotal; height: number; isTod
   const frameWidth = useFrame().width;
   const noon = noonOf(day.localDate);
   const spoken =
-    day.practised && day.minutes === 0 ? 'under a minute' : counted(day.minutes, 'minute');
-  const label = { as: isToday ? 'smallStrong' : 'small', tone: isToday ? 'ink' : 'soft' } as const;
+    day.practised && day.minutes === 0 ? 'under a minute' : formatCount(day.minutes, 'minute');
+  const label = { as: isToday ? 'smallStrong' : 'small', tone: isToday ? 'text' : 'soft' } as const;
 
   return (
     <View
@@ -33,9 +33,9 @@ function DayBar({ day, height, isToday }: { day: DayTotal; height: number; isTod
       aria-label={`${format(noon, 'EEEE')}: ${spoken}`}
       style={styles.day}
     >
-      <Words {...label} maxFontSizeMultiplier={1.2}>
+      <AppText {...label} maxFontSizeMultiplier={1.2}>
         {day.minutes}
-      </Words>
+      </AppText>
       {/* Native SVG caches a percentage-width Rect across resizes, so the key remounts it. */}
       <Svg key={frameWidth} width="76%" height={height}>
         <Defs>
@@ -52,9 +52,9 @@ function DayBar({ day, height, isToday }: { day: DayTotal; height: number; isTod
           opacity={day.practised ? (isToday ? 1 : 0.4) : 0.2}
         />
       </Svg>
-      <Words {...label} maxFontSizeMultiplier={1.2}>
+      <AppText {...label} maxFontSizeMultiplier={1.2}>
         {format(noon, 'EEE')}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { AudioWarnings } from '@/components/audio/AudioWarnings';
 import { ElapsedTime } from '@/components/practice/ElapsedTime';
 import { HelpButton } from '@/components/practice/HelpButton';
-import { Lead } from '@/components/practice/Lead';
+import { TitleBlock } from '@/components/practice/TitleBlock';
 import { ToolLayout } from '@/components/practice/ToolLayout';
-import { Canvas, PillButton, Row, TopBar, Words } from '@/components/ui';
+import { ScreenContainer, PillButton, Row, TopBar, AppText } from '@/components/ui';
 import { STAGE_NAMES } from '@/content/catalogue';
 import { useOnsetExercise } from '@/hooks/tools/useOnsetExercise';
 import type { Exercise, OnsetStage } from '@/types/content';
@@ -21,7 +21,7 @@ export function ExerciseView({ exercise, onLeave }: { exercise: Exercise; onLeav
   const { title, order, stage, prompts, coaching } = exercise;
 
   return (
-    <Canvas accent="onset" bloom="middle">
+    <ScreenContainer accent="onset" bloom="middle">
       <TopBar title={title}>
         <HelpButton tool="onset" />
       </TopBar>
@@ -29,9 +29,9 @@ export function ExerciseView({ exercise, onLeave }: { exercise: Exercise; onLeav
         status={
           <>
             <Row spread>
-              <Words as="caps" tone="soft" style={styles.caption}>
+              <AppText variant="caps" tone="soft" style={styles.caption}>
                 Exercise {order} · {STAGE_NAMES[stage]}
-              </Words>
+              </AppText>
               <ElapsedTime practice={practice} />
             </Row>
             <AudioWarnings problems={line.problems} />
@@ -40,7 +40,7 @@ export function ExerciseView({ exercise, onLeave }: { exercise: Exercise; onLeav
         stage={
           <>
             <View style={styles.prompt}>
-              <Lead
+              <TitleBlock
                 eyebrow={`Prompt ${promptIndex + 1} of ${prompts.length}`}
                 title={prompts[promptIndex] ?? ''}
                 titleScale={PROMPT_SCALES[stage] ?? 2.1}
@@ -57,7 +57,7 @@ export function ExerciseView({ exercise, onLeave }: { exercise: Exercise; onLeav
         controls={<Verdict listening={listening} outcome={outcome} counts={counts} />}
         actions={
           <>
-            <PillButton kind="plain" label="Finish" onPress={onLeave} />
+            <PillButton variant="plain" label="Finish" onPress={onLeave} />
             {line.status === 'closed' ? (
               <PillButton label="Start" icon="mic" disabled={line.blocked} onPress={listen} />
             ) : (
@@ -66,7 +66,7 @@ export function ExerciseView({ exercise, onLeave }: { exercise: Exercise; onLeav
           </>
         }
       />
-    </Canvas>
+    </ScreenContainer>
   );
 }
 

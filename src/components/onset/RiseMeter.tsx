@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { Words } from '@/components/ui';
+import { AppText } from '@/components/ui';
 import { CORNER, tint, type Tone, useTone } from '@/theme';
 import type { JudgedAttempt } from '@/types/onset';
 
@@ -67,9 +67,15 @@ function AttemptCurve({ curve, verdict, riseStart, riseEnd }: JudgedAttempt) {
   return (
     <>
       <View style={[styles.rise, { left, width, backgroundColor }]}>
-        <Words as="small" tone="soft" centred maxFontSizeMultiplier={1} style={styles.caption}>
+        <AppText
+          variant="small"
+          tone="soft"
+          centred
+          maxFontSizeMultiplier={1}
+          style={styles.caption}
+        >
           rise
-        </Words>
+        </AppText>
       </View>
       <Curve levels={levels} tone={tone} />
     </>

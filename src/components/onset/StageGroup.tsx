@@ -1,20 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 
-import { GroupLabel, useSurface, Words } from '@/components/ui';
+import { GroupLabel, useSurface, AppText } from '@/components/ui';
 import { ContentRow } from '@/components/unlock/ContentRow';
 import { EXERCISES, STAGE_NAMES } from '@/content/catalogue';
 import { useUnlocked } from '@/hooks/useStores';
-import { isOpen } from '@/lib/access';
+import { isContentAvailable } from '@/lib/access';
 import { CORNER } from '@/theme';
 import type { Exercise, OnsetStage } from '@/types/content';
 
 function OrderDisc({ exercise }: { exercise: Exercise }) {
-  const tone = isOpen(exercise, useUnlocked()) ? 'accent' : undefined;
+  const tone = isContentAvailable(exercise, useUnlocked()) ? 'accent' : undefined;
   return (
     <View style={[styles.disc, useSurface(tone)]}>
-      <Words as="action" tone={tone ?? 'soft'} maxFontSizeMultiplier={1.3}>
+      <AppText variant="action" tone={tone ?? 'soft'} maxFontSizeMultiplier={1.3}>
         {exercise.order}
-      </Words>
+      </AppText>
     </View>
   );
 }

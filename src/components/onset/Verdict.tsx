@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Words } from '@/components/ui';
-import { verdictWords } from '@/lib/wording';
+import { Badge, AppText } from '@/components/ui';
+import { formatVerdict } from '@/lib/format';
 import { GAP } from '@/theme';
 import type { OnsetOutcome } from '@/types/onset';
 
@@ -25,18 +25,18 @@ export function Verdict({ listening, outcome, counts }: Props) {
     : ({ icon: 'mic-off', text: 'Not listening', advice: ' ' } as const);
   const { advice, ...badge } =
     listening && outcome
-      ? { ...LOOKS[outcome.verdict], text: verdictWords(outcome), testID: 'onset-verdict' }
+      ? { ...LOOKS[outcome.verdict], text: formatVerdict(outcome), testID: 'onset-verdict' }
       : waiting;
 
   return (
     <View style={styles.verdict}>
       <Badge large {...badge} />
-      <Words as="small" tone="soft" centred>
+      <AppText variant="small" tone="soft" centred>
         {advice}
-      </Words>
-      <Words as="smallStrong" centred>
+      </AppText>
+      <AppText variant="smallStrong" centred>
         {counts.gentle} gentle · {counts.sudden} too sudden
-      </Words>
+      </AppText>
     </View>
   );
 }

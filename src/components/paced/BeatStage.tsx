@@ -10,12 +10,12 @@ import { COLUMN_WIDTH, GAP } from '@/theme';
 interface Props {
   place: PlaceStore;
   running: boolean;
-  swell: SharedValue<number>;
+  pulseProgress: SharedValue<number>;
   onRestart(): void;
   onSkip(): void;
 }
 
-export function BeatStage({ place, running, swell, onRestart, onSkip }: Props) {
+export function BeatStage({ place, running, pulseProgress, onRestart, onSkip }: Props) {
   const [rateSpm] = useSetting('pacedRateSpm');
   const wait = useStore(place, (now) => (running ? now.wait : 0));
   const face =
@@ -24,7 +24,7 @@ export function BeatStage({ place, running, swell, onRestart, onSkip }: Props) {
   return (
     <Row gap={GAP.tight} style={styles.stage}>
       <RoundButton label="Repeat sentence" icon="play-skip-back" tone="soft" onPress={onRestart} />
-      <Orb face={face} swell={swell} />
+      <Orb face={face} pulseProgress={pulseProgress} />
       <RoundButton label="Next sentence" icon="play-skip-forward" tone="soft" onPress={onSkip} />
     </Row>
   );

@@ -2,7 +2,7 @@ import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 
 import { LitText } from '@/components/practice/LitText';
-import { Words } from '@/components/ui';
+import { AppText } from '@/components/ui';
 import type { PlaceStore } from '@/hooks/practice/usePacer';
 import { useFrame } from '@/hooks/useFrame';
 import { type Script, withDots } from '@/lib/pace/script';
@@ -27,7 +27,7 @@ export function CurrentSentence({ script, place, lit }: Props) {
   return (
     <LitText
       centred
-      as="sentence"
+      variant="sentence"
       scale={size * (isLong ? 0.78 : 1)}
       spokenTone="accent"
       script={script}
@@ -37,7 +37,7 @@ export function CurrentSentence({ script, place, lit }: Props) {
       minHeight={180 * size}
     >
       {next && (
-        <Words
+        <AppText
           tone="soft"
           scale={isCompact ? 0.92 : size * 1.15}
           centred
@@ -45,7 +45,7 @@ export function CurrentSentence({ script, place, lit }: Props) {
           aria-label={`Next: ${next.text}`}
         >
           {withDots(next.units)}
-        </Words>
+        </AppText>
       )}
     </LitText>
   );

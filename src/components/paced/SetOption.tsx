@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Choice, Icon, Row, Tappable, Words } from '@/components/ui';
+import { Chip, Icon, Row, AppPressable, AppText } from '@/components/ui';
 import { useSetting } from '@/hooks/useStores';
 import { GAP } from '@/theme';
 import type { PacedSet } from '@/types/content';
@@ -15,7 +15,7 @@ export function SetOption({ set: { title, aim, suggestedSpm }, chosen, onChoose 
   const [rateSpm, setRateSpm] = useSetting('pacedRateSpm');
   return (
     <Row>
-      <Tappable
+      <AppPressable
         aria-label={`${title}. ${aim}`}
         aria-pressed={chosen}
         accessibilityState={{ selected: chosen }}
@@ -27,18 +27,18 @@ export function SetOption({ set: { title, aim, suggestedSpm }, chosen, onChoose 
           tone={chosen ? 'accent' : 'faint'}
         />
         <View style={styles.text}>
-          <Words as="strong" tone={chosen ? 'accent' : 'ink'}>
+          <AppText variant="strong" tone={chosen ? 'accent' : 'text'}>
             {title}
-          </Words>
-          <Words as="small" tone="soft">
+          </AppText>
+          <AppText variant="small" tone="soft">
             {aim}
-          </Words>
+          </AppText>
         </View>
-      </Tappable>
-      <Choice
+      </AppPressable>
+      <Chip
         text={`${suggestedSpm} SPM`}
         label={`${suggestedSpm} SPM, suggested for ${title}`}
-        chosen={chosen && rateSpm === suggestedSpm}
+        selected={chosen && rateSpm === suggestedSpm}
         onPress={() => {
           setRateSpm(suggestedSpm);
           onChoose();

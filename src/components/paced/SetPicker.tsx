@@ -2,7 +2,7 @@ import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Icon, Tappable, useSurface, Words } from '@/components/ui';
+import { Icon, AppPressable, useSurface, AppText } from '@/components/ui';
 import type { PlaceStore } from '@/hooks/practice/usePacer';
 import { CORNER, GAP } from '@/theme';
 import type { PacedSet } from '@/types/content';
@@ -20,19 +20,19 @@ export function SetPicker({ set, place, onPress }: Props) {
   const position = `${sentenceIndex + 1} of ${set.sentences.length}`;
 
   return (
-    <Tappable
+    <AppPressable
       aria-label={`Exercise: ${set.title}, ${position}`}
       onPress={onPress}
       style={[styles.picker, surface]}
     >
-      <Words as="strong" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
+      <AppText variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
         {set.title}
-      </Words>
-      <Words as="smallStrong" tone="soft" tabular maxFontSizeMultiplier={1.2}>
+      </AppText>
+      <AppText variant="smallStrong" tone="soft" tabular maxFontSizeMultiplier={1.2}>
         {position}
-      </Words>
+      </AppText>
       <Icon name="chevron-down" size={16} />
-    </Tappable>
+    </AppPressable>
   );
 }
 

@@ -1,4 +1,4 @@
-import { GroupLabel, Sheet, Words } from '@/components/ui';
+import { GroupLabel, Sheet, AppText } from '@/components/ui';
 import { PACED_SETS } from '@/content/catalogue';
 import type { PacedSet } from '@/types/content';
 
@@ -26,7 +26,7 @@ export function SetSheet({ chosen, textSets, onChoose, onClose }: Props) {
 
   return (
     <Sheet title="Exercises" onClose={onClose}>
-      <Words tone="soft">Choose a set, or tap its suggested rate to use that too.</Words>
+      <AppText tone="soft">Choose a set, or tap its suggested rate to use that too.</AppText>
       {PACED_SETS.map(offer)}
       <GroupLabel>From Read aloud</GroupLabel>
       {textSets.map(offer)}

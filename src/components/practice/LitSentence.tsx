@@ -3,17 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { Words } from '@/components/ui';
+import { AppText } from '@/components/ui';
 import type { PlaceStore } from '@/hooks/practice/usePacer';
 import type { Place } from '@/lib/pace/place';
 import { indexRuns, isMidWord, type ScriptSentence } from '@/lib/pace/script';
-import { CORNER, type Lettering, type Tone, useTone } from '@/theme';
+import { CORNER, type TextVariant, type Tone, useTone } from '@/theme';
 
 export interface Lighting {
   place: PlaceStore;
   /** False before Start and after the end. */
   lit: boolean;
-  as: Lettering;
+  variant: TextVariant;
   scale: number;
   spokenTone: Tone;
   onPick?(place: Place): void;
@@ -38,7 +38,7 @@ function Spotlight({ onLight }: Pick<Props, 'onLight'>) {
   return <Animated.View ref={spot} style={[styles.spot, { backgroundColor: useTone() }, grow]} />;
 }
 
-interface UnitProps extends Pick<Props, 'as' | 'scale' | 'onPick' | 'onLight'> {
+interface UnitProps extends Pick<Props, 'variant' | 'scale' | 'onPick' | 'onLight'> {
   sentence: number;
   unit: number;
   text: string;
@@ -50,18 +50,19 @@ interface UnitProps extends Pick<Props, 'as' | 'scale' | 'onPick' | 'onLight'> {
 }
 
 function Unit(props: UnitProps) {
-  const { as, scale, sentence, unit, text, tone, active, dotted, label, onPick, onLight } = props;
-  const testID = as === 'reading' ? 'active-word' : 'active-syllable';
+  const { variant, scale, sentence, unit, text, tone, active, dotted, label, onPick, onLight } =
+    props;
+  const testID = variant === 'reading' ? 'active-word' : 'active-syllable';
   const textElement = (
-    <Words
-      as={as}
+    <AppText
+      variant={variant}
       scale={scale}
       tone={active ? 'onAccent' : tone}
       aria-hidden={!active}
       onPress={onPick && (() => onPick({ sentence, unit, wait: 0 }))}
     >
       {text}
-    </Words>
+    </AppText>
   );
   // Only active or labelled units need a container, which halves the view count of a long text.
   return (
@@ -76,9 +77,9 @@ function Unit(props: UnitProps) {
         textElement
       )}
       {dotted && (
-        <Words as={as} scale={scale} tone="faint" aria-hidden style={styles.dot}>
+        <AppText variant={variant} scale={scale} tone="faint" aria-hidden style={styles.dot}>
           ·
-        </Words>
+        </AppText>
       )}
     </>
   );
@@ -100,7 +101,7 @@ export function LitSentence({ index, sentence, place, lit, spokenTone, ...look }
       sentence={index}
       unit={unit}
       text={units[unit]?.trim() ?? ''}
-      tone={unit < spoken ? spokenTone : 'ink'}
+      tone={unit < spoken ? spokenTone : 'text'}
       active={speaking && unit === spoken}
       dotted={isMidWord(units, unit)}
       label={unit === 0 ? text : undefined}

@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { BottomFade } from '@/components/ui';
 import { useFontScale } from '@/hooks/useFontScale';
 import type { Script } from '@/lib/pace/script';
-import { GAP, LETTERING } from '@/theme';
+import { GAP, TEXT_STYLES } from '@/theme';
 
 import { type Lighting, LitSentence } from './LitSentence';
 
@@ -36,7 +36,7 @@ export function LitText(props: Props) {
   const litLine = useRef(0);
   const reducedMotion = useReducedMotion();
   const fontScale = Math.min(MAX_FONT_SCALE, useFontScale());
-  const em = LETTERING[lighting.as].fontSize * lighting.scale * fontScale;
+  const em = TEXT_STYLES[lighting.variant].fontSize * lighting.scale * fontScale;
   const mountedParagraphCount = useDeferredValue(paragraphs.length, INITIAL_PARAGRAPH_COUNT);
 
   function follow(spot: View) {

@@ -22,7 +22,7 @@ interface Props {
 
 export function ToolLayout({ status, stage, controls, actions, largeStage }: Props) {
   const { isWide, isLandscape, isTablet, isCompact, gutter } = useFrame();
-  const { edge } = usePalette();
+  const { border } = usePalette();
   const gap = isCompact ? GAP.tight : isTablet ? GAP.page : GAP.medium;
   const scrolling = {
     tabIndex: 0,
@@ -41,7 +41,7 @@ export function ToolLayout({ status, stage, controls, actions, largeStage }: Pro
         <View style={[styles.stage, !largeStage && styles.gathered]}>
           <ScrollView {...scrolling}>{stage}</ScrollView>
         </View>
-        <View style={[styles.panel, styles.gathered, { borderColor: edge }]}>
+        <View style={[styles.panel, styles.gathered, { borderColor: border }]}>
           <ScrollView {...scrolling}>
             {status}
             <View style={[styles.middle, { gap }]}>{controls}</View>

@@ -8,7 +8,7 @@ import { HelpButton } from '@/components/practice/HelpButton';
 import { LitText } from '@/components/practice/LitText';
 import { ToolLayout } from '@/components/practice/ToolLayout';
 import {
-  Canvas,
+  ScreenContainer,
   PillButton,
   Quantity,
   RoundButton,
@@ -16,7 +16,7 @@ import {
   Sheet,
   Stepper,
   TopBar,
-  Words,
+  AppText,
 } from '@/components/ui';
 import { levelAndTopic } from '@/content/catalogue';
 import { useReader } from '@/hooks/tools/useReader';
@@ -39,7 +39,7 @@ export function ReaderView({ text, onLeave }: { text: ReadingText; onLeave(): vo
   const goLabel = finished ? 'Read again' : underWay ? 'Resume' : 'Start';
 
   return (
-    <Canvas accent="read">
+    <ScreenContainer accent="read">
       <TopBar title={text.title}>
         <HelpButton tool="read" />
       </TopBar>
@@ -50,9 +50,9 @@ export function ReaderView({ text, onLeave }: { text: ReadingText; onLeave(): vo
             <Row>
               <View style={styles.progress}>
                 <Row spread>
-                  <Words as="caps" tone="soft" style={styles.caption}>
+                  <AppText variant="caps" tone="soft" style={styles.caption}>
                     {finished ? 'Finished' : levelAndTopic(text)}
-                  </Words>
+                  </AppText>
                   <ElapsedTime practice={practice} />
                 </Row>
                 <ReadingProgress script={script} place={place} finished={finished} />
@@ -68,7 +68,7 @@ export function ReaderView({ text, onLeave }: { text: ReadingText; onLeave(): vo
         }
         stage={
           <LitText
-            as="reading"
+            variant="reading"
             scale={isTablet ? 1.1 : isCompact ? 0.86 : 1}
             spokenTone="faint"
             script={script}
@@ -89,7 +89,11 @@ export function ReaderView({ text, onLeave }: { text: ReadingText; onLeave(): vo
               range={PACE_WPM}
               onChange={setWpm}
             >
-              <Quantity value={wpm} unit="words a minute" as={isCompact ? 'heading' : 'title'} />
+              <Quantity
+                value={wpm}
+                unit="words a minute"
+                variant={isCompact ? 'heading' : 'title'}
+              />
             </Stepper>
             <ReaderDaf
               on={dafOn}
@@ -101,7 +105,7 @@ export function ReaderView({ text, onLeave }: { text: ReadingText; onLeave(): vo
         }
         actions={
           <>
-            <PillButton kind="plain" label="Finish" onPress={onLeave} />
+            <PillButton variant="plain" label="Finish" onPress={onLeave} />
             <PillButton
               label={running ? 'Pause' : goLabel}
               icon={running ? 'pause' : finished ? 'refresh' : 'play'}
@@ -118,7 +122,7 @@ export function ReaderView({ text, onLeave }: { text: ReadingText; onLeave(): vo
           <DelayControl plan={echo.plan} />
         </Sheet>
       )}
-    </Canvas>
+    </ScreenContainer>
   );
 }
 

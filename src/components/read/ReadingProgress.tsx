@@ -13,5 +13,5 @@ interface Props {
 
 export function ReadingProgress({ script, place, finished }: Props) {
   const share = useStore(place, (now) => Math.round(100 * shareDone(now, script)) / 100);
-  return <Meter label="Reading progress" share={finished ? 1 : share} />;
+  return <Meter label="Reading progress" ratio={finished ? 1 : share} />;
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Choice, Row } from '@/components/ui';
+import { Chip, Row } from '@/components/ui';
 import { TOPIC_NAMES } from '@/content/catalogue';
 import { useFrame } from '@/hooks/useFrame';
 import type { TextFilter } from '@/lib/texts';
@@ -21,22 +21,22 @@ export function TextFilters({ filter, onChange }: Props) {
     <View style={[styles.filters, isWide && styles.oneLine]}>
       <Row gap={GAP.small} style={styles.chips}>
         {LEVELS.map((level) => (
-          <Choice
+          <Chip
             key={level}
             fit="fill"
             text={`Level ${level}`}
-            chosen={filter.level === level}
+            selected={filter.level === level}
             onPress={() => onChange({ ...filter, level: filter.level === level ? null : level })}
           />
         ))}
       </Row>
       <Row gap={GAP.small} style={styles.chips}>
         {TOPICS.map((topic) => (
-          <Choice
+          <Chip
             key={topic}
             fit="fill"
             text={TOPIC_NAMES[topic]}
-            chosen={filter.topic === topic}
+            selected={filter.topic === topic}
             onPress={() => onChange({ ...filter, topic: filter.topic === topic ? null : topic })}
           />
         ))}

@@ -1,4 +1,4 @@
-import { IconDisc, type IconName, Words } from '@/components/ui';
+import { IconDisc, type IconName, AppText } from '@/components/ui';
 import { ContentRow } from '@/components/unlock/ContentRow';
 import { levelAndTopic } from '@/content/catalogue';
 import { useSetting } from '@/hooks/useStores';
@@ -23,12 +23,12 @@ export function TextRow({ text }: { text: ReadingText }) {
       spokenDetail={facts}
       leading={<IconDisc name={ICONS[text.topic]} />}
     >
-      <Words as="small" tone="soft" numberOfLines={1}>
+      <AppText variant="small" tone="soft" numberOfLines={1}>
         {openingWords(text)}
-      </Words>
-      <Words as="smallStrong" tone="accent">
+      </AppText>
+      <AppText variant="smallStrong" tone="accent">
         {facts}
-      </Words>
+      </AppText>
     </ContentRow>
   );
 }

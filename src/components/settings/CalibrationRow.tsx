@@ -4,14 +4,14 @@ import { OUTPUTS } from '@/components/audio/outputs';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useProfiles } from '@/hooks/useStores';
 import type { CalibrationProfile } from '@/lib/records';
-import { signed } from '@/lib/wording';
+import { formatSignedNumber } from '@/lib/format';
 
 import { LinkRow } from './LinkRow';
 
 function stateOf(profile?: CalibrationProfile) {
   if (!profile) return 'not calibrated';
   const { measuredLatencyMs, userOffsetMs, updatedAt } = profile;
-  return `${measuredLatencyMs} ms, offset ${signed(userOffsetMs)} · ${format(updatedAt, 'd MMM yyyy')}`;
+  return `${measuredLatencyMs} ms, offset ${formatSignedNumber(userOffsetMs)} · ${format(updatedAt, 'd MMM yyyy')}`;
 }
 
 export function CalibrationRow() {

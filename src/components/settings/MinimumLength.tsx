@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Choice, Icon, ListRow, Row } from '@/components/ui';
+import { Chip, Icon, ListRow, Row } from '@/components/ui';
 import { useSetting } from '@/hooks/useStores';
 import { MIN_SESSION_CHOICES_SEC } from '@/lib/ranges';
 import { GAP } from '@/theme';
@@ -15,12 +15,12 @@ export function MinimumLength() {
     >
       <Row gap={GAP.small} style={styles.choices}>
         {MIN_SESSION_CHOICES_SEC.map((seconds) => (
-          <Choice
+          <Chip
             key={seconds}
             fit="even"
             text={`${seconds} s`}
             label={`${seconds} seconds`}
-            chosen={seconds === minimumSec}
+            selected={seconds === minimumSec}
             onPress={() => setMinimumSec(seconds)}
           />
         ))}

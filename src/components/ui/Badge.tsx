@@ -4,7 +4,7 @@ import { CORNER, GAP, TARGET, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { useSurface } from './useSurface';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface Props {
   text: string;
@@ -19,14 +19,14 @@ export function Badge({ text, icon, tone, large, testID }: Props) {
   return (
     <View style={[styles.badge, large && styles.large, useSurface(tone)]}>
       <Icon name={icon} tone={tone ?? 'soft'} size={large ? 20 : 15} />
-      <Words
-        as={large ? 'action' : 'smallStrong'}
+      <AppText
+        variant={large ? 'action' : 'smallStrong'}
         tone={tone ?? 'soft'}
         testID={testID}
         style={styles.text}
       >
         {text}
-      </Words>
+      </AppText>
     </View>
   );
 }

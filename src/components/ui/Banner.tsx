@@ -6,7 +6,7 @@ import { CORNER, GAP, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { TextButton } from './TextButton';
 import { useSurface } from './useSurface';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export interface BannerText {
   icon: IconName;
@@ -16,7 +16,7 @@ export interface BannerText {
 
 interface Props extends BannerText {
   tone?: Tone;
-  action?: { label: string; run(): void };
+  action?: { label: string; onPress(): void };
 }
 
 export function Banner({ icon, title, detail, tone = 'warning', action }: Props) {
@@ -25,16 +25,16 @@ export function Banner({ icon, title, detail, tone = 'warning', action }: Props)
     <View role="alert" style={[styles.banner, useSurface(tone), action && styles.withAction]}>
       <Icon name={icon} tone={tone} />
       <View style={styles.text}>
-        <Words as="strong" tone={tone}>
+        <AppText variant="strong" tone={tone}>
           {title}
-        </Words>
-        <Words as="small" tone="soft">
+        </AppText>
+        <AppText variant="small" tone="soft">
           {detail}
-        </Words>
+        </AppText>
         {action && (
           <TextButton
             label={action.label}
-            onPress={action.run}
+            onPress={action.onPress}
             tone={tone}
             icon="chevron-forward"
           />

@@ -5,7 +5,7 @@ import { CORNER, GAP, usePalette } from '@/theme';
 import { Overlay, type OverlayProps } from './Overlay';
 import { PillButton } from './PillButton';
 import { Row } from './Row';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface Props extends OverlayProps {
   confirmLabel: string;
@@ -21,12 +21,12 @@ export function ConfirmDialog({ title, confirmLabel, onConfirm, onClose, childre
         style={[styles.dialog, { backgroundColor: raised }]}
         contentContainerStyle={styles.content}
       >
-        <Words as="heading" role="heading">
+        <AppText variant="heading" role="heading">
           {title}
-        </Words>
-        <Words tone="soft">{children}</Words>
+        </AppText>
+        <AppText tone="soft">{children}</AppText>
         <Row style={styles.actions}>
-          <PillButton kind="plain" label="Cancel" onPress={onClose} />
+          <PillButton variant="plain" label="Cancel" onPress={onClose} />
           <PillButton tone="danger" label={confirmLabel} onPress={onConfirm} />
         </Row>
       </ScrollView>

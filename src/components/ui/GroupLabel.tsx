@@ -2,13 +2,13 @@ import { StyleSheet } from 'react-native';
 
 import { GAP } from '@/theme';
 
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export function GroupLabel({ children }: { children: string }) {
   return (
-    <Words as="caps" tone="soft" role="heading" aria-level={2} style={styles.label}>
+    <AppText variant="caps" tone="soft" role="heading" aria-level={2} style={styles.label}>
       {children}
-    </Words>
+    </AppText>
   );
 }
 

@@ -11,6 +11,6 @@ interface Props {
 }
 
 /** Decoration only: the control around it carries the name. */
-export function Icon({ name, size = 20, tone = 'ink' }: Props) {
+export function Icon({ name, size = 20, tone = 'text' }: Props) {
   return <Ionicons name={name} size={size} color={useTone(tone)} aria-hidden />;
 }

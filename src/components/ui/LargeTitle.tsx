@@ -4,16 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { useFrame } from '@/hooks/useFrame';
 import { GAP, tint, usePalette } from '@/theme';
 
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export function LargeTitle({ title, subtitle }: { title: string; subtitle?: string }) {
   const { daf, paced } = usePalette();
   return (
     <View>
-      <Words as="title" role="heading" scale={useFrame().isTablet ? 1.3 : 1}>
+      <AppText variant="title" role="heading" scale={useFrame().isTablet ? 1.3 : 1}>
         {title}
-      </Words>
-      {subtitle && <Words tone="soft">{subtitle}</Words>}
+      </AppText>
+      {subtitle && <AppText tone="soft">{subtitle}</AppText>}
       <LinearGradient
         colors={[daf, paced, tint(paced, 0)]}
         start={{ x: 0, y: 0 }}

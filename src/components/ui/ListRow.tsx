@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { GAP, usePalette } from '@/theme';
 
-import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
 
-interface Props extends Partial<Omit<ComponentProps<typeof Tappable>, 'style'>> {
+interface Props extends Partial<Omit<ComponentProps<typeof AppPressable>, 'style'>> {
   title: string;
   detail?: string;
   leading?: ReactNode;
@@ -15,16 +15,16 @@ interface Props extends Partial<Omit<ComponentProps<typeof Tappable>, 'style'>> 
 
 /** A flat row over a hairline. It is a button where it has `onPress`. */
 export function ListRow({ title, detail, leading, trailing, children, onPress, ...rest }: Props) {
-  const style = [styles.row, { borderColor: usePalette().edge }];
+  const style = [styles.row, { borderColor: usePalette().border }];
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <Words as="action">{title}</Words>
+        <AppText variant="action">{title}</AppText>
         {detail && (
-          <Words as="small" tone="soft">
+          <AppText variant="small" tone="soft">
             {detail}
-          </Words>
+          </AppText>
         )}
         {children}
       </View>
@@ -34,14 +34,14 @@ export function ListRow({ title, detail, leading, trailing, children, onPress, .
 
   if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Tappable
+    <AppPressable
       aria-label={detail ? `${title}, ${detail}` : title}
       {...rest}
       onPress={onPress}
       style={style}
     >
       {content}
-    </Tappable>
+    </AppPressable>
   );
 }
 

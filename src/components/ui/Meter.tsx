@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { CORNER, usePalette, useTone } from '@/theme';
 
-/** A thin bar, filled to a share from 0 to 1. */
-export function Meter({ label, share }: { label: string; share: number }) {
-  const percent = Math.round(share * 100);
+/** A thin bar, filled to a ratio from 0 to 1. */
+export function Meter({ label, ratio }: { label: string; ratio: number }) {
+  const percent = Math.round(ratio * 100);
   return (
     <View
       accessible

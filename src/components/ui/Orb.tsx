@@ -7,7 +7,7 @@ import { CORNER, tint, usePalette, useTone } from '@/theme';
 
 import { Glow } from './Glow';
 import { Icon, type IconName } from './Icon';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 const RINGS = [
   { spread: 1.09, opacity: 0.45 },
@@ -20,11 +20,11 @@ const SHINE = { cx: 36, cy: 26, rx: 62, ry: 62 };
 interface Props {
   face: { icon: IconName } | { value: string; unit: string; testID?: string };
   /** From 0 at rest to 1 at full size. The face stays still, so that it can be read. */
-  swell?: SharedValue<number>;
+  pulseProgress?: SharedValue<number>;
 }
 
 /** A tool's hero. It takes the room that is left, so it is the first thing to shrink. */
-export function Orb({ face, swell }: Props) {
+export function Orb({ face, pulseProgress }: Props) {
   const { isDark, knob } = usePalette();
   const accent = useTone();
   const { isTablet } = useFrame();
@@ -32,7 +32,7 @@ export function Orb({ face, swell }: Props) {
   const size = Math.min(isTablet ? 280 : 184, (room ?? Infinity) / ROOM_NEEDED);
   const square = (side: number) => ({ width: side, height: side });
   const pulse = useAnimatedStyle(() => ({
-    transform: [{ scale: swell ? 1.04 - SWELL * (1 - swell.get()) : 1 }],
+    transform: [{ scale: pulseProgress ? 1.04 - SWELL * (1 - pulseProgress.get()) : 1 }],
   }));
 
   return (
@@ -67,12 +67,17 @@ export function Orb({ face, swell }: Props) {
           <Icon name={face.icon} size={size * 0.32} />
         ) : (
           <>
-            <Words as="figure" scale={size / 124} maxFontSizeMultiplier={1} testID={face.testID}>
+            <AppText
+              variant="figure"
+              scale={size / 124}
+              maxFontSizeMultiplier={1}
+              testID={face.testID}
+            >
               {face.value}
-            </Words>
-            <Words as="caps" scale={size < 110 ? 0.8 : 1} maxFontSizeMultiplier={1}>
+            </AppText>
+            <AppText variant="caps" scale={size < 110 ? 0.8 : 1} maxFontSizeMultiplier={1}>
               {face.unit}
-            </Words>
+            </AppText>
           </>
         )}
       </View>

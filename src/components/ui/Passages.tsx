@@ -3,17 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import type { Guide } from '@/content/guides';
 import { GAP } from '@/theme';
 
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export function Passages({ guide }: { guide: Guide }) {
   return (
     <View style={styles.passages}>
       {guide.map(({ heading, text }) => (
         <View key={heading} style={styles.passage}>
-          <Words as="strong" tone="accent" role="heading" aria-level={2}>
+          <AppText variant="strong" tone="accent" role="heading" aria-level={2}>
             {heading}
-          </Words>
-          <Words tone="soft">{text}</Words>
+          </AppText>
+          <AppText tone="soft">{text}</AppText>
         </View>
       ))}
     </View>

@@ -4,40 +4,40 @@ import { useFrame } from '@/hooks/useFrame';
 import { CORNER, GAP, tint, type Tone, useTone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
-import { Tappable } from './Tappable';
+import { AppPressable } from './AppPressable';
 import { useSurface } from './useSurface';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface Props {
   label: string;
   onPress(): void;
   icon?: IconName;
   /** `main` is the screen's one tinted action. */
-  kind?: 'main' | 'plain';
+  variant?: 'main' | 'plain';
   tone?: Tone;
   disabled?: boolean;
   busy?: boolean;
 }
 
 export function PillButton(props: Props) {
-  const { label, onPress, icon, kind = 'main', tone = 'accent', disabled, busy } = props;
-  const lit = kind === 'main' && !disabled;
-  const ink = lit ? tone : 'ink';
-  const colour = useTone(ink);
+  const { label, onPress, icon, variant = 'main', tone = 'accent', disabled, busy } = props;
+  const isTinted = variant === 'main' && !disabled;
+  const textTone = isTinted ? tone : 'text';
+  const colour = useTone(textTone);
   const { actionHeight } = useFrame();
 
   return (
-    <Tappable
+    <AppPressable
       onPress={onPress}
       disabled={disabled}
       aria-label={label}
       aria-busy={busy}
       style={[
         styles.pill,
-        styles[kind],
-        useSurface(lit ? tone : undefined),
+        styles[variant],
+        useSurface(isTinted ? tone : undefined),
         { minHeight: actionHeight },
-        lit && { boxShadow: `0 0 24px ${tint(colour, 0.16)}` },
+        isTinted && { boxShadow: `0 0 24px ${tint(colour, 0.16)}` },
       ]}
     >
       {busy && <ActivityIndicator color={colour} style={styles.disc} aria-hidden />}
@@ -46,10 +46,16 @@ export function PillButton(props: Props) {
           <Icon name={icon} tone="onAccent" size={17} />
         </View>
       )}
-      <Words as="action" tone={ink} centred maxFontSizeMultiplier={1.4} style={styles.label}>
+      <AppText
+        variant="action"
+        tone={textTone}
+        centred
+        maxFontSizeMultiplier={1.4}
+        style={styles.label}
+      >
         {label}
-      </Words>
-    </Tappable>
+      </AppText>
+    </AppPressable>
   );
 }
 

@@ -1,30 +1,30 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useFontScale } from '@/hooks/useFontScale';
-import type { Lettering, Tone } from '@/theme';
+import type { TextVariant, Tone } from '@/theme';
 
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface Props {
   value: number | string;
   unit: string;
-  as?: Lettering;
+  variant?: TextVariant;
   tone?: Tone;
   testID?: string;
 }
 
 /** A large number with its unit beside it. */
-export function Quantity({ value, unit, as = 'title', ...rest }: Props) {
+export function Quantity({ value, unit, variant = 'title', ...rest }: Props) {
   // Yoga's rounding can wrap a row that fits exactly, so only enlarged text may wrap.
   const canWrap = useFontScale() > 1;
   return (
     <View accessible style={[styles.quantity, canWrap && styles.wrap]}>
-      <Words as={as} {...rest}>
+      <AppText variant={variant} {...rest}>
         {value}
-      </Words>
-      <Words as="strong" tone="soft" style={styles.unit}>
+      </AppText>
+      <AppText variant="strong" tone="soft" style={styles.unit}>
         {unit}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { CORNER, TARGET, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
-import { Tappable } from './Tappable';
+import { AppPressable } from './AppPressable';
 import { useSurface } from './useSurface';
 
 interface Props {
@@ -18,13 +18,13 @@ interface Props {
 export function RoundButton({ label, icon, tone, size = TARGET, ...rest }: Props) {
   const surface = useSurface();
   return (
-    <Tappable
+    <AppPressable
       {...rest}
       aria-label={label}
       style={[styles.round, surface, { width: size, height: size }]}
     >
       <Icon name={icon} tone={tone} size={22} />
-    </Tappable>
+    </AppPressable>
   );
 }
 

@@ -10,7 +10,7 @@ import { COLUMN_WIDTH, CORNER, GAP, usePalette } from '@/theme';
 import { Overlay, type OverlayProps } from './Overlay';
 import { RoundButton } from './RoundButton';
 import { Row } from './Row';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 function Paper({ style }: BottomSheetBackgroundProps) {
   return <View style={[style, styles.paper, { backgroundColor: usePalette().raised }]} />;
@@ -38,9 +38,9 @@ export function Sheet({ title, onClose, children }: OverlayProps) {
           <BottomSheetScrollView>
             <View style={[styles.content, { paddingBottom: insets.bottom + GAP.wide }]}>
               <Row spread>
-                <Words as="heading" role="heading" style={styles.title}>
+                <AppText variant="heading" role="heading" style={styles.title}>
                   {title}
-                </Words>
+                </AppText>
                 <RoundButton label="Close" icon="close" onPress={onClose} />
               </Row>
               {children}

@@ -29,7 +29,7 @@ export function Stepper({ name, unit, value, range, onChange, children }: Props)
         label={`${direction > 0 ? 'Increase' : 'Decrease'} ${name}`}
         icon={direction > 0 ? 'add' : 'remove'}
         // At the end of the range it fades but stays a button, so that focus is not lost.
-        tone={next === value ? 'faint' : 'ink'}
+        tone={next === value ? 'faint' : 'text'}
         disabled={range.min === range.max}
         onPress={() => {
           if (next !== value) onChange(next);

@@ -5,8 +5,8 @@ import { CORNER, GAP, SPRING, usePalette, useTone } from '@/theme';
 
 import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
-import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
 
 interface Props {
   label: string;
@@ -26,7 +26,7 @@ export function SwitchRow({ label, value, icon, on, onChange, locked }: Props) {
   }));
 
   return (
-    <Tappable
+    <AppPressable
       role="switch"
       aria-checked={on}
       aria-label={locked ? `${label}, locked` : label}
@@ -35,11 +35,11 @@ export function SwitchRow({ label, value, icon, on, onChange, locked }: Props) {
     >
       <Icon name={icon} tone="soft" />
       <View style={styles.label}>
-        <Words as="strong">{label}</Words>
+        <AppText variant="strong">{label}</AppText>
         {value && (
-          <Words as="small" tone="soft">
+          <AppText variant="small" tone="soft">
             {value}
-          </Words>
+          </AppText>
         )}
       </View>
       {locked ? (
@@ -51,7 +51,7 @@ export function SwitchRow({ label, value, icon, on, onChange, locked }: Props) {
           />
         </View>
       )}
-    </Tappable>
+    </AppPressable>
   );
 }
 

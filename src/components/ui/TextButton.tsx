@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { GAP, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
-import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
 
 interface Props {
   label: string;
@@ -15,12 +15,12 @@ interface Props {
 
 export function TextButton({ label, onPress, tone = 'accent', icon }: Props) {
   return (
-    <Tappable onPress={onPress} aria-label={label} style={styles.button}>
-      <Words as="strong" tone={tone} style={styles.label}>
+    <AppPressable onPress={onPress} aria-label={label} style={styles.button}>
+      <AppText variant="strong" tone={tone} style={styles.label}>
         {label}
-      </Words>
+      </AppText>
       {icon && <Icon name={icon} tone={tone} size={16} />}
-    </Tappable>
+    </AppPressable>
   );
 }
 

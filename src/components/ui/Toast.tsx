@@ -11,7 +11,7 @@ import { CORNER, GAP, TAB_BAR_HEIGHT, TARGET, usePalette } from '@/theme';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { TextButton } from './TextButton';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 const READING_MS = 4000;
 const DECIDING_MS = 10000;
@@ -23,14 +23,17 @@ const MARKS = {
 } as const;
 
 export function Toast() {
-  const { presence } = useServices();
+  const { appLifecycle } = useServices();
   const { toasts, cues } = useStores();
-  const { raised, edge, shade } = usePalette();
+  const { raised, border, shade } = usePalette();
   const { isCompact } = useFrame();
   const insets = useSafeAreaInsets();
   const waiting = useStore(toasts, (state) => state.toast);
   // What happened in the background is shown on return.
-  const away = useSyncExternalStore(presence.onChange, () => presence.current() === 'background');
+  const away = useSyncExternalStore(
+    appLifecycle.onChange,
+    () => appLifecycle.current() === 'background',
+  );
   const toast = away ? null : waiting;
 
   useEffect(() => {
@@ -54,16 +57,16 @@ export function Toast() {
         gap={GAP.small}
         style={[
           styles.toast,
-          { backgroundColor: raised, borderColor: edge, boxShadow: `0 6px 24px ${shade}` },
+          { backgroundColor: raised, borderColor: border, boxShadow: `0 6px 24px ${shade}` },
         ]}
       >
         <Icon {...MARKS[kind]} />
         <View style={styles.text}>
-          <Words as="strong">{text}</Words>
+          <AppText variant="strong">{text}</AppText>
           {detail && (
-            <Words as="small" tone="soft">
+            <AppText variant="small" tone="soft">
               {detail}
-            </Words>
+            </AppText>
           )}
         </View>
         {action && (
@@ -71,7 +74,7 @@ export function Toast() {
             label={action.label}
             onPress={() => {
               toasts.dismiss();
-              action.run();
+              action.onPress();
             }}
           />
         )}

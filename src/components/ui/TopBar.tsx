@@ -7,7 +7,7 @@ import { GAP } from '@/theme';
 
 import { RoundButton } from './RoundButton';
 import { Row } from './Row';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface Props {
   /** A modal has none, and no Back button either. */
@@ -28,9 +28,15 @@ export function TopBar({ title, children }: Props) {
         {title && <RoundButton label="Back" icon="chevron-back" onPress={navigation.goBack} />}
       </Row>
       {title && (
-        <Words as="action" role="heading" centred maxFontSizeMultiplier={1.4} style={styles.title}>
+        <AppText
+          variant="action"
+          role="heading"
+          centred
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {title}
-        </Words>
+        </AppText>
       )}
       <Row gap={GAP.small} style={[styles.side, styles.end]}>
         {children}

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { Missing } from '@/components/app/Missing';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useUnlocked } from '@/hooks/useStores';
-import { isOpen } from '@/lib/access';
+import { isContentAvailable } from '@/lib/access';
 
 interface Props<Item> {
   kind: 'exercise' | 'text';
@@ -16,7 +16,7 @@ export function ContentGate<Item extends { id: string; free: boolean }>(props: P
   const { kind, item, children } = props;
   const navigation = useRootNavigation();
   const unlocked = useUnlocked();
-  const lockedId = item && !isOpen(item, unlocked) ? item.id : null;
+  const lockedId = item && !isContentAvailable(item, unlocked) ? item.id : null;
 
   useEffect(() => {
     if (lockedId) navigation.replace('Unlock', { [kind]: lockedId });

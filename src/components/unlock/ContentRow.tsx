@@ -3,7 +3,7 @@ import type { ComponentProps } from 'react';
 import { Icon, ListRow } from '@/components/ui';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useUnlocked } from '@/hooks/useStores';
-import { isOpen } from '@/lib/access';
+import { isContentAvailable } from '@/lib/access';
 
 const SCREENS = { exercise: 'OnsetExercise', text: 'Reader' } as const;
 
@@ -16,7 +16,7 @@ interface Props extends ComponentProps<typeof ListRow> {
 /** A row that opens its item, or Unlock where the item is locked. */
 export function ContentRow({ kind, item, spokenDetail, ...row }: Props) {
   const navigation = useRootNavigation();
-  const open = isOpen(item, useUnlocked());
+  const open = isContentAvailable(item, useUnlocked());
   return (
     <ListRow
       {...row}

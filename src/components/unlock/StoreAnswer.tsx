@@ -31,7 +31,7 @@ export function StoreAnswer({ outcome, onRetry }: Props) {
       <Banner
         {...answer}
         tone={outcome === 'unavailable' ? 'warning' : 'accent'}
-        action={onRetry && { label: 'Retry', run: onRetry }}
+        action={onRetry && { label: 'Retry', onPress: onRetry }}
       />
     )
   );

@@ -7,7 +7,7 @@ import { useServices } from '@/services/Services';
 import { createLineStore } from '@/stores/lineStore';
 import type { HeadphoneKind, InputBatch, OutputKind } from '@/types/audio';
 
-import { useLeaving } from '../practice/useLeaving';
+import { useScreenExit } from '../practice/useScreenExit';
 import { useAudioRoute, useStores } from '../useStores';
 import { useSubscription } from '../useSubscription';
 
@@ -42,7 +42,7 @@ export function useLine(mode: EngineMode, { onLost, onInput }: LineListeners) {
     line.hear(batch);
     onInput?.(batch);
   });
-  useLeaving(() => line.close());
+  useScreenExit(() => line.close());
 
   const obstacles: Obstacle[] = [
     ...(denied ? (['denied'] as const) : []),

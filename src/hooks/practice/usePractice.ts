@@ -6,7 +6,7 @@ import { createPracticeStore, type PracticeStore } from '@/stores/practiceStore'
 
 import { useStores } from '../useStores';
 import { useAwake } from './useAwake';
-import { useLeaving } from './useLeaving';
+import { useScreenExit } from './useScreenExit';
 
 const DRAFT_EVERY_MS = 10000;
 
@@ -17,7 +17,7 @@ export function usePractice(tool: Tool) {
   const phase = useStore(practice, (state) => state.phase);
   const running = phase === 'running';
 
-  useLeaving(practice.end);
+  useScreenExit(practice.end);
   useAwake(running);
 
   useEffect(() => {

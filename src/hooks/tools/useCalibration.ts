@@ -6,7 +6,7 @@ import { useServices } from '@/services/Services';
 
 import { useEcho } from '../audio/useEcho';
 import { useAwake } from '../practice/useAwake';
-import { useLeaving } from '../practice/useLeaving';
+import { useScreenExit } from '../practice/useScreenExit';
 import { useAudioRoute, useStores } from '../useStores';
 import { useSubscription } from '../useSubscription';
 
@@ -44,7 +44,7 @@ export function useCalibration() {
   }
 
   useAwake(step.name === 'measuring' || step.name === 'tuning');
-  useLeaving((cause) => {
+  useScreenExit((cause) => {
     if (cause === 'screen') abandon({ name: 'ready' });
     else if (step.name === 'measuring') abandon({ name: 'failed', cause });
   });

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { verdictWords } from '@/lib/wording';
+import { formatVerdict } from '@/lib/format';
 import type { Exercise } from '@/types/content';
 import type { OnsetOutcome } from '@/types/onset';
 
@@ -25,7 +25,7 @@ export function useOnsetExercise({ id, stage, prompts }: Exercise) {
 
   const meter = useOnsetMeter(stage, (latest) => {
     setOutcome(latest);
-    cues.announce(verdictWords(latest));
+    cues.announce(formatVerdict(latest));
     if (!('riseMs' in latest)) return;
     setCounts((before) => ({ ...before, [latest.verdict]: before[latest.verdict] + 1 }));
   });

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { Easing, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 
 import { asPacedSet, PACED_SETS, TEXTS } from '@/content/catalogue';
-import { isOpen } from '@/lib/access';
+import { isContentAvailable } from '@/lib/access';
 import type { Beat } from '@/lib/pace/pacer';
 import { BEGINNING, sentenceStart } from '@/lib/pace/place';
 import { syllableScript } from '@/lib/pace/script';
@@ -24,16 +24,16 @@ export function usePacedSpeech() {
   const { practice, phase } = usePractice('paced');
   useSavedWith(practice, { rateSpm });
 
-  const textSets = TEXTS.filter((text) => isOpen(text, unlocked)).map(asPacedSet);
+  const textSets = TEXTS.filter((text) => isContentAvailable(text, unlocked)).map(asPacedSet);
   const set = [...PACED_SETS, ...textSets].find(({ id }) => id === setId) ?? PACED_SETS[0];
   const script = syllableScript(set.sentences.map(({ syllables }) => syllables));
   const running = phase === 'running';
-  const swell = useSharedValue(0);
+  const pulseProgress = useSharedValue(0);
 
   function onBeat({ endsAt }: Beat) {
     cues.pulse('beat');
     const leftMs = endsAt - performance.now();
-    swell.set(
+    pulseProgress.set(
       withSequence(
         withTiming(0, { duration: leftMs * SETTLE, easing: Easing.out(Easing.quad) }),
         withTiming(1, { duration: leftMs * (1 - SETTLE), easing: Easing.in(Easing.quad) }),
@@ -44,8 +44,8 @@ export function usePacedSpeech() {
   const { place, moveTo } = usePacer({ script, perMinute: rateSpm, running, breathes, onBeat });
 
   useEffect(() => {
-    if (running) return () => swell.set(withTiming(0));
-  }, [running, swell]);
+    if (running) return () => pulseProgress.set(withTiming(0));
+  }, [running, pulseProgress]);
 
   const moveBy = (sentences: number) =>
     moveTo(sentenceStart((place.getState().sentence + sentences) % script.length));
@@ -57,7 +57,7 @@ export function usePacedSpeech() {
     textSets,
     script,
     place,
-    swell,
+    pulseProgress,
     restartSentence: () => moveBy(0),
     skipSentence: () => moveBy(1),
     start() {

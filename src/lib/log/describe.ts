@@ -5,7 +5,7 @@ import { findExercise, findText } from '@/content/catalogue';
 import type { Session } from '../records';
 
 /** When a session began, and the settings and counts saved with it. */
-export function sessionFacts(session: Session): string {
+export function formatSessionDetails(session: Session): string {
   const { delayMs, rateSpm, wpm, gentleCount, suddenCount } = session;
   return [
     format(session.startedAt, 'HH:mm'),

@@ -10,14 +10,14 @@ import { useSubscription } from '../useSubscription';
 const LOOK_EVERY_MS = 2000;
 
 /** Follows what changes outside the app: the date, the route and the permission. */
-export function useStayCurrent() {
-  const { engine, presence } = useServices();
+export function useSystemSync() {
+  const { engine, appLifecycle } = useServices();
   const stores = useStores();
   const { device, log } = stores;
 
   useSubscription(engine.onRouteChange, device.setRoute);
 
-  useSubscription(presence.onChange, (state) => {
+  useSubscription(appLifecycle.onChange, (state) => {
     if (state !== 'active') return;
     void device.readRoute();
     void device.readPermission();
@@ -28,10 +28,10 @@ export function useStayCurrent() {
   // Neither a change of date nor, on iOS with the engine closed, one of route sends an event.
   useEffect(() => {
     const timer = setInterval(() => {
-      if (presence.current() !== 'active') return;
+      if (appLifecycle.current() !== 'active') return;
       void device.readRoute();
       if (localDateOf(new Date()) !== log.getState().today) log.recount();
     }, LOOK_EVERY_MS);
     return () => clearInterval(timer);
-  }, [presence, device, log]);
+  }, [appLifecycle, device, log]);
 }

@@ -20,7 +20,7 @@ interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
 }
 
 /** The base of every control: a full-size target, a spring and a light haptic. */
-export function Tappable({ onPress, style, disabled, ...rest }: Props) {
+export function AppPressable({ onPress, style, disabled, ...rest }: Props) {
   const { cues } = useStores();
   const depth = useSharedValue(0);
   const sunk = useAnimatedStyle(() => ({

@@ -7,12 +7,12 @@ import { useStores } from '../useStores';
 import { useSubscription } from '../useSubscription';
 
 /** Calls back whenever the screen is covered or closed, or the app goes to the background. */
-export function useLeaving(onLeave: (cause: 'screen' | 'background') => void) {
+export function useScreenExit(onLeave: (cause: 'screen' | 'background') => void) {
   const navigation = useNavigation();
   const { device } = useStores();
   const leaveScreen = useEffectEvent(() => onLeave('screen'));
 
-  useSubscription(useServices().presence.onChange, (state) => {
+  useSubscription(useServices().appLifecycle.onChange, (state) => {
     if (state === 'background' && !device.getState().isRequestingPermission) onLeave('background');
   });
   useEffect(() => navigation.addListener('blur', () => leaveScreen()), [navigation]);

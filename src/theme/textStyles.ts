@@ -18,7 +18,7 @@ const face = (
   letterSpacing = 0,
 ) => ({ fontFamily, fontSize, lineHeight, letterSpacing });
 
-export const LETTERING = {
+export const TEXT_STYLES = {
   figure: face('MonaExtraBold', 44, 52, -1.5),
   title: face('MonaExtraBold', 32, 40, -0.8),
   heading: face('MonaExtraBold', 25, 31, -0.5),
@@ -33,4 +33,4 @@ export const LETTERING = {
   caps: { ...face('MonaBold', 12, 16, 1.2), textTransform: 'uppercase' as const },
 };
 
-export type Lettering = keyof typeof LETTERING;
+export type TextVariant = keyof typeof TEXT_STYLES;

@@ -20,7 +20,7 @@ interface Props {
 }
 
 /** The ground of every screen: its colour, one bloom, and the safe area. */
-export function Canvas({ accent = 'daf', bloom = 'top', bottomless, children }: Props) {
+export function ScreenContainer({ accent = 'daf', bloom = 'top', bottomless, children }: Props) {
   const palette = usePalette();
   return (
     <AccentContext value={accent}>

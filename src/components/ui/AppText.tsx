@@ -1,13 +1,13 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useFontScale } from '@/hooks/useFontScale';
-import { LETTERING, type Lettering, type Tone, useTone } from '@/theme';
+import { TEXT_STYLES, type TextVariant, type Tone, useTone } from '@/theme';
 
 /** Large system text doubles reading sizes; display sizes stop here, or whole words would not fit. */
 const LARGEST_SCALED_SIZE = 48;
 
 interface Props extends Omit<TextProps, 'allowFontScaling'> {
-  as?: Lettering;
+  variant?: TextVariant;
   tone?: Tone;
   centred?: boolean;
   /** Figures of one width, for numbers that change in place. */
@@ -15,10 +15,10 @@ interface Props extends Omit<TextProps, 'allowFontScaling'> {
   scale?: number;
 }
 
-export function Words(props: Props) {
-  const { as = 'body', tone = 'ink', centred, tabular, scale = 1, style, ...rest } = props;
+export function AppText(props: Props) {
+  const { variant = 'body', tone = 'text', centred, tabular, scale = 1, style, ...rest } = props;
   const color = useTone(tone);
-  const { fontSize, lineHeight } = LETTERING[as];
+  const { fontSize, lineHeight } = TEXT_STYLES[variant];
   const maxMultiplier =
     props.maxFontSizeMultiplier ?? Math.max(1, LARGEST_SCALED_SIZE / (fontSize * scale));
   // Android applies maxFontSizeMultiplier to fontSize but not lineHeight, so both are capped here.
@@ -29,7 +29,7 @@ export function Words(props: Props) {
       {...rest}
       allowFontScaling={!isCapped}
       style={[
-        styles[as],
+        styles[variant],
         { color },
         sizeFactor !== 1 && {
           fontSize: fontSize * sizeFactor,
@@ -44,7 +44,7 @@ export function Words(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  ...LETTERING,
+  ...TEXT_STYLES,
   centred: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'], letterSpacing: 0.6 },
 });

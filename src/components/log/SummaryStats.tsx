@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Quantity, Row, Words } from '@/components/ui';
+import { Quantity, Row, AppText } from '@/components/ui';
 import { useLog } from '@/hooks/useStores';
-import { nounFor } from '@/lib/wording';
-import { CORNER, GAP, LETTERING, usePalette } from '@/theme';
+import { pluralizeNoun } from '@/lib/format';
+import { CORNER, GAP, TEXT_STYLES, usePalette } from '@/theme';
 
 interface FigureProps {
   name: string;
@@ -13,7 +13,7 @@ interface FigureProps {
 }
 
 function Figure({ name, value, unit, testID }: FigureProps) {
-  const { edge } = usePalette();
+  const { border } = usePalette();
   return (
     <View
       accessible
@@ -21,20 +21,20 @@ function Figure({ name, value, unit, testID }: FigureProps) {
       aria-label={`${name}: ${value === undefined ? 'not known yet' : `${value} ${unit}`}`}
       style={styles.figure}
     >
-      <Words as="caps" tone="soft">
+      <AppText variant="caps" tone="soft">
         {name}
-      </Words>
+      </AppText>
       {value === undefined ? (
-        <View style={[styles.placeholder, { backgroundColor: edge }]} />
+        <View style={[styles.placeholder, { backgroundColor: border }]} />
       ) : (
-        <Quantity as="figure" value={value} unit={unit} testID={testID} />
+        <Quantity variant="figure" value={value} unit={unit} testID={testID} />
       )}
     </View>
   );
 }
 
 /** The streak and today's minutes, or quiet placeholders until the whole log has been read. */
-export function Figures() {
+export function SummaryStats() {
   const summary = useLog((log) => log.summary);
   const streak = summary?.streakDays;
   return (
@@ -42,10 +42,10 @@ export function Figures() {
       <Figure
         name="Streak"
         value={streak}
-        unit={nounFor(streak ?? 0, 'day')}
+        unit={pluralizeNoun(streak ?? 0, 'day')}
         testID="streak-value"
       />
-      <View style={[styles.divider, { backgroundColor: usePalette().edge }]} />
+      <View style={[styles.divider, { backgroundColor: usePalette().border }]} />
       <Figure name="Today" value={summary?.todayMinutes} unit="min" />
     </Row>
   );
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   divider: { width: 1, height: 52 },
   placeholder: {
     width: 68,
-    height: LETTERING.figure.lineHeight - 2 * GAP.medium,
+    height: TEXT_STYLES.figure.lineHeight - 2 * GAP.medium,
     marginVertical: GAP.medium,
     borderRadius: CORNER.small,
   },

@@ -7,31 +7,31 @@ import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { PillButton } from './PillButton';
 import { Row } from './Row';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface Props {
   icon: IconName;
   title: string;
   detail?: string;
-  action: { label: string; run(): void };
+  action: { label: string; onPress(): void };
 }
 
 /** Stands where there is nothing to show, and offers the way on. */
-export function QuietMessage({ icon, title, detail, action }: Props) {
+export function EmptyView({ icon, title, detail, action }: Props) {
   const { isCompact } = useFrame();
   return (
     <View style={styles.message}>
       {!isCompact && <IconDisc name={icon} size={60} />}
-      <Words as="subheading" role="heading" centred>
+      <AppText variant="subheading" role="heading" centred>
         {title}
-      </Words>
+      </AppText>
       {detail && (
-        <Words tone="soft" centred>
+        <AppText tone="soft" centred>
           {detail}
-        </Words>
+        </AppText>
       )}
       <Row style={styles.action}>
-        <PillButton label={action.label} onPress={action.run} />
+        <PillButton label={action.label} onPress={action.onPress} />
       </Row>
     </View>
   );

@@ -43,7 +43,7 @@ const DRAWINGS: Record<Tool, ReactElement> = {
 };
 
 /** A small picture of what a tool does. DAF's is also the app's mark. */
-export function Motif({ tool, width }: { tool: Tool; width: number }) {
+export function ToolIllustration({ tool, width }: { tool: Tool; width: number }) {
   const colour = useTone(tool);
   return (
     <Svg width={width} height={(width * 34) / 62} viewBox="0 0 62 34" aria-hidden>

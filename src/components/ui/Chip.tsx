@@ -2,40 +2,40 @@ import { StyleSheet } from 'react-native';
 
 import { CORNER, GAP } from '@/theme';
 
-import { Tappable } from './Tappable';
+import { AppPressable } from './AppPressable';
 import { useSurface } from './useSurface';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface Props {
   text: string;
   /** The spoken name, where the text alone is too short. */
   label?: string;
-  chosen: boolean;
+  selected: boolean;
   onPress(): void;
   disabled?: boolean;
   /** Keeps to its text, shares its row equally, or takes a share of what the texts leave. */
   fit?: 'hug' | 'even' | 'fill';
 }
 
-export function Choice({ text, label, chosen, fit = 'hug', ...rest }: Props) {
-  const surface = useSurface(chosen ? 'accent' : undefined);
+export function Chip({ text, label, selected, fit = 'hug', ...rest }: Props) {
+  const surface = useSurface(selected ? 'accent' : undefined);
   return (
-    <Tappable
+    <AppPressable
       {...rest}
       aria-label={label ?? text}
-      aria-pressed={chosen}
-      accessibilityState={{ selected: chosen }}
-      style={[styles.choice, styles[fit], surface]}
+      aria-pressed={selected}
+      accessibilityState={{ selected: selected }}
+      style={[styles.chip, styles[fit], surface]}
     >
-      <Words as="strong" tone={chosen ? 'accent' : 'soft'} maxFontSizeMultiplier={1.5}>
+      <AppText variant="strong" tone={selected ? 'accent' : 'soft'} maxFontSizeMultiplier={1.5}>
         {text}
-      </Words>
-    </Tappable>
+      </AppText>
+    </AppPressable>
   );
 }
 
 const styles = StyleSheet.create({
-  choice: { borderRadius: CORNER.pill, alignItems: 'center', justifyContent: 'center' },
+  chip: { borderRadius: CORNER.pill, alignItems: 'center', justifyContent: 'center' },
   even: { flex: 1 },
   hug: { paddingHorizontal: GAP.medium },
   fill: { flexGrow: 1, paddingHorizontal: GAP.tight },

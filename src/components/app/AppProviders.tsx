@@ -10,7 +10,7 @@ import { FrameContext } from '@/hooks/useFrame';
 import { PaletteContext, PALETTES } from '@/theme';
 
 /** Tells the screens what they are shown in: the system's theme, the size and the safe area. */
-export function Surroundings({ children }: { children: ReactNode }) {
+export function AppProviders({ children }: { children: ReactNode }) {
   const palette = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(() => Dimensions.get('window').width);

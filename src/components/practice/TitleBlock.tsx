@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Words } from '@/components/ui';
+import { AppText } from '@/components/ui';
 import { useFrame } from '@/hooks/useFrame';
 import { GAP } from '@/theme';
 
@@ -12,21 +12,21 @@ interface Props {
 }
 
 /** A centred heading between a small label and a line of explanation. */
-export function Lead({ eyebrow, title, detail, titleScale = 1 }: Props) {
+export function TitleBlock({ eyebrow, title, detail, titleScale = 1 }: Props) {
   const { isCompact } = useFrame();
   return (
     <View style={styles.lead}>
       {eyebrow && (
-        <Words as="caps" tone="accent" centred>
+        <AppText variant="caps" tone="accent" centred>
           {eyebrow}
-        </Words>
+        </AppText>
       )}
-      <Words as="heading" role="heading" scale={titleScale * (isCompact ? 0.85 : 1)} centred>
+      <AppText variant="heading" role="heading" scale={titleScale * (isCompact ? 0.85 : 1)} centred>
         {title}
-      </Words>
-      <Words as={isCompact ? 'small' : 'body'} tone="soft" centred>
+      </AppText>
+      <AppText variant={isCompact ? 'small' : 'body'} tone="soft" centred>
         {detail}
-      </Words>
+      </AppText>
     </View>
   );
 }
