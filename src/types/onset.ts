@@ -9,6 +9,8 @@ export interface JudgedAttempt {
   riseStart: number;
   /** The 90% point, from 0 to 1 along the curve. */
   riseEnd: number;
+  /** The previous judged attempt was an inhalation: remove it from the screen and the counts. */
+  replacesPrevious?: true;
 }
 
 /** The rest are not counted: a faint voice, a noisy room, or an overloaded microphone. */

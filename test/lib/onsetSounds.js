@@ -73,7 +73,7 @@ export function listen(samples, rate, stage, holdOffs = {}) {
   const levels = [];
   const outcomes = [];
   for (let ms = 0; samplesIn(ms, rate) < samples.length; ms += 10) {
-    if (ms in holdOffs) detector.holdOff(holdOffs[ms]);
+    if (ms in holdOffs) detector.suppressInput(holdOffs[ms]);
     const heard = detector.push(samples.subarray(samplesIn(ms, rate), samplesIn(ms + 10, rate)));
     levels.push(...heard.levels);
     outcomes.push(...heard.outcomes.map((outcome) => ({ ...outcome, atMs: ms + 10 })));

@@ -29,7 +29,7 @@ export function useOnsetMeter(stage: OnsetStage, onOutcome: (outcome: OnsetOutco
     const listener = detector.current ?? new OnsetDetector(stage, sampleRate);
     detector.current = listener;
     const remainingCueMs = cues.getRemainingCueMs();
-    if (remainingCueMs > 0) listener.holdOff(remainingCueMs);
+    if (remainingCueMs > 0) listener.suppressInput(remainingCueMs);
 
     const { levels, outcomes } = listener.push(samples);
     history.append(levels);

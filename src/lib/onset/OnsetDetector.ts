@@ -48,10 +48,22 @@ export class OnsetDetector {
     return { levels, outcomes };
   }
 
-  /** Ignores the next `ms` of input, and the rest of any sound that is still going on by then. */
-  holdOff(ms: number): void {
-    const until = this.heard.power.length + framesIn(ms) + ENVELOPE_LAG_FRAMES;
-    if (ms > 0 && until > this.heldOffUntil) this.heldOffUntil = until;
+  /** True when a sound that starts now would be judged as a new attempt. */
+  get isReady(): boolean {
+    return this.gate.isOpen && !this.isHeldOff;
+  }
+
+  /** Ends the current utterance and discards any pending outcome. */
+  startNewAttempt(): void {
+    this.gate.open();
+    this.finder.skip();
+    this.doubtful.drop();
+  }
+
+  /** Ignores the next `durationMs` of input, and the rest of any sound that outlasts it. */
+  suppressInput(durationMs: number): void {
+    const until = this.heard.power.length + framesIn(durationMs) + ENVELOPE_LAG_FRAMES;
+    if (durationMs > 0 && until > this.heldOffUntil) this.heldOffUntil = until;
   }
 
   private get isHeldOff(): boolean {
