@@ -5,6 +5,7 @@ import { AppProviders } from '@/components/app/AppProviders';
 import { Toast } from '@/components/ui';
 import { useStartUp } from '@/hooks/app/useStartUp';
 import { useSystemSync } from '@/hooks/app/useSystemSync';
+import { usePurchaseToast } from '@/hooks/unlock/usePurchaseToast';
 import { StoresContext } from '@/hooks/useStores';
 import { Navigator } from '@/navigation/Navigator';
 import { ErrorScreen } from '@/screens/ErrorScreen';
@@ -15,6 +16,7 @@ function Screens() {
   const ready = useStartUp();
   const [recovered, setRecovered] = useState(false);
   useSystemSync();
+  usePurchaseToast();
 
   return (
     <AppProviders>

@@ -1,10 +1,11 @@
+import { createStore } from 'zustand';
+
 import type { Entitlement } from '@/lib/records';
 import { UNLOCK_PRODUCT_ID } from '@/services/BillingService';
 import type { Services } from '@/services/Services';
 import { withinStoreLimit } from '@/services/storeLimit';
 
 import type { RecordStore } from './recordStore';
-import type { ToastStore } from './toastStore';
 
 export type StoreOutcome = 'purchased' | 'pending' | 'cancelled' | 'unavailable' | 'nothing-owned';
 
@@ -12,13 +13,14 @@ export type StoreOutcome = 'purchased' | 'pending' | 'cancelled' | 'unavailable'
 export function createPurchases(
   { billing, installMarker, appLifecycle }: Services,
   entitlement: RecordStore<Entitlement>,
-  toasts: ToastStore,
 ) {
+  const store = createStore(() => ({ hasUnlockedSinceLaunch: false }));
+
   function unlock(token?: string) {
     // Unlocking never depends on the token.
     if (token) installMarker.savePurchaseToken(token).catch(() => undefined);
     if (entitlement.getState().value.unlocked) return;
-    toasts.show({ kind: 'done', text: 'Everything is unlocked' });
+    store.setState({ hasUnlockedSinceLaunch: true });
     void entitlement.change({
       unlocked: true,
       productId: UNLOCK_PRODUCT_ID,
@@ -41,6 +43,7 @@ export function createPurchases(
   }
 
   return {
+    ...store,
     getProduct: () => withinStoreLimit(billing.getProduct(), appLifecycle),
     buy: () => withinStoreLimit(buy(), appLifecycle),
     restore: () => withinStoreLimit(restore(), appLifecycle),

@@ -29,7 +29,7 @@ export function createStores(services: Services) {
     log: createLogStore(repository, services.widget, toasts),
     device: createDeviceStore(services),
     cues: createCues(services, settings),
-    purchases: createPurchases(services, entitlement, toasts),
+    purchases: createPurchases(services, entitlement),
   };
 }
 
