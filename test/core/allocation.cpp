@@ -30,7 +30,7 @@ TEST("the callback never allocates or frees") {
   for (int turn = 1; turn <= 8; ++turn) {
     const Signal sound = noise(0.01, 0.01 * turn);
     howling.core.play(sound.data(), sound.size());
-    howling.core.setEcho(30 + turn, 12);
+    sendConfig(howling.core, {30.0 + turn, 12});
     const int calls = heapCallsIn([&] {
       for (int frame = 0; frame < kRate / 2; ++frame) howling.step(0);
     });

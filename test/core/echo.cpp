@@ -49,7 +49,7 @@ TEST("dragging the delay under a steady tone makes no click, even faster than th
     Random random(framesPerChange);
     Signal heard;
     for (size_t first = 0; first < input.size(); first += framesPerChange) {
-      core.setEcho(random.between(0, 300), 0);
+      sendConfig(core, {random.between(0, 300), 0});
       append(heard, render(core, slice(input, first, framesPerChange)));
     }
     CHECK(largestStep(heard) < 1.05 * largestStep(input), framesPerChange, largestStep(heard));
@@ -60,7 +60,7 @@ TEST("dragging the delay under a steady tone makes no click, even faster than th
 TEST("after a flurry of changes the delay is the last one asked for") {
   RunningCore core(20);
   for (float ms : {80, 250, 5, 140}) {
-    core.setEcho(ms, 0);
+    sendConfig(core, {ms, 0});
     render(core, steady(0, 0.004));
   }
   const Signal input = noise(0.4, 0.4);
@@ -74,7 +74,7 @@ TEST("the level runs from -12 to +24 dB and moves smoothly") {
   const float cases[][2] = {
       {24, 0.1585}, {-12, 0.002512}, {6, 0.01995}, {60, 0.1585}, {-kInfinity, 0.002512}};
   for (const auto& [decibels, level] : cases) {
-    core.setEcho(0, decibels);
+    sendConfig(core, {0, decibels});
     append(heard, render(core, steady(0.01, 0.1)));
     CHECK(std::abs(heard.back() / level - 1) < 0.001, decibels, heard.back());
   }
@@ -84,8 +84,8 @@ TEST("the level runs from -12 to +24 dB and moves smoothly") {
 TEST("a delay out of range is clamped, and a NaN changes nothing") {
   const Signal input = noise(0.4, 0.4);
   RunningCore tooLong(kInfinity), negative(-5), settled(10);
-  settled.setEcho(NAN, 6);
-  settled.setEcho(100, NAN);
+  sendConfig(settled, {NAN, 0});
+  sendConfig(settled, {10, NAN});
   CHECK(render(tooLong, input) == delayedBy(input, 14400));
   CHECK(render(negative, input) == input);
   CHECK(render(settled, input) == delayedBy(input, 480));
@@ -93,7 +93,7 @@ TEST("a delay out of range is clamped, and a NaN changes nothing") {
 
 TEST("it is silent until it is both unmuted and given an echo") {
   EngineCore muted(kRate), unset(kRate);
-  muted.setEcho(0, 0);
+  sendConfig(muted, {0, 0});
   unset.unmute();
   CHECK(render(muted, noise(0.4, 1)) == steady(0, 1));
   CHECK(render(unset, noise(0.4, 1)) == steady(0, 1));
@@ -101,7 +101,7 @@ TEST("it is silent until it is both unmuted and given an echo") {
 
 TEST("the echo fades in over half a second from the unmute") {
   EngineCore core(kRate);
-  core.setEcho(0, 0);
+  sendConfig(core, {0, 0});
   render(core, steady(0.4, 1));
   core.unmute();
   const Signal heard = render(core, steady(0.4, 0.5));

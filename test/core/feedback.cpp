@@ -78,7 +78,7 @@ TEST("after a cut-off the core stays silent and names the fault") {
   EchoingPhone phone({kLowRate, 20, 30, 0, 1.5});
   phone.hear(steady(0, 4, kLowRate));
   phone.core.unmute();
-  phone.core.setEcho(50, 0);
+  sendConfig(phone.core, {50, 0});
   CHECK(peakOf(phone.hear(noise(0.3, 1, kLowRate))) == 0);
   const char* fault = andante::Supervisor(phone.core).fault();
   CHECK(fault && std::string_view(fault) == "feedback");

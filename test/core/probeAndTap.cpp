@@ -32,19 +32,19 @@ TEST("a sound replaces one that is playing, but not one that has yet to begin") 
   CHECK(core.soundStartFrame() == 100);
 }
 
-TEST("a sound is cut short at half a second") {
+TEST("a sound is cut short at two seconds") {
   EngineCore core(kRate);
   core.unmute();
-  const Signal sound = steady(0.1, 2);
+  const Signal sound = steady(0.1, 3);
   core.play(sound.data(), sound.size());
-  CHECK(render(core, steady(0, 0.5)) == steady(0.1, 0.5));
+  CHECK(render(core, steady(0, 2)) == steady(0.1, 2));
   CHECK(render(core, steady(0, 0.1)) == steady(0, 0.1));
 }
 
 TEST("the tap gives the input before any gain, in batches that join up") {
   EngineCore core(kRate);
   core.unmute();
-  core.setEcho(50, 24);
+  sendConfig(core, {50, 24});
   const Signal input = noise(0.3, 2.5);
   Signal tapped;
   while (tapped.size() < input.size()) {

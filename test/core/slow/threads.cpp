@@ -57,7 +57,7 @@ TEST("the echo, sounds and a stop can all be set while the audio thread runs") {
   core.unmute();
   int64_t lastStart = -1;
   for (int turn = 0; turn < 500; ++turn) {
-    core.setEcho(turn % 300, turn % 12 - 12);
+    sendConfig(core, {turn % 300 * 1.0, turn % 12 - 12.0});
     const Signal sound(1 + turn * 40, 0.1f);
     const int64_t start = supervisor.play(sound.data(), sound.size());
     CHECK(start > lastStart && start % kBlock == 0, turn, start);

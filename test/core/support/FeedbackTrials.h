@@ -2,6 +2,7 @@
 
 #include <cmath>
 
+#include "Config.h"
 #include "SimulatedPhone.h"
 #include "Voices.h"
 
@@ -22,7 +23,7 @@ class EchoingPhone : public SimulatedPhone {
  public:
   explicit EchoingPhone(const Loop& loop) : SimulatedPhone(loop.rate, loop.latencyMs, airOf(loop)) {
     core.unmute();
-    core.setEcho(loop.bufferMs, loop.gainDb);
+    sendConfig(core, {loop.bufferMs, loop.gainDb});
   }
 
  private:

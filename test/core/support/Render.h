@@ -2,6 +2,7 @@
 
 #include <algorithm>
 
+#include "Config.h"
 #include "EngineCore.h"
 #include "Signals.h"
 
@@ -34,7 +35,7 @@ inline Signal render(EngineCore& core, const Signal& input, int block = kBlock) 
 struct RunningCore : EngineCore {
   explicit RunningCore(float bufferMs, float gainDb = 0, int rate = kRate) : EngineCore(rate) {
     unmute();
-    setEcho(bufferMs, gainDb);
+    sendConfig(*this, {bufferMs, gainDb});
     ::render(*this, steady(0, 0.6, rate));
   }
 };
