@@ -12,7 +12,7 @@ describe('the microphone', () => {
   const ASK_AGAIN = { status: 'denied', granted: false, canAskAgain: true };
   const BLOCKED = { status: 'denied', granted: false, canAskAgain: false };
 
-  function launch(permission) {
+  function launch(permission, platform = 'android') {
     const read = jest.fn().mockResolvedValue(permission);
     const dialog = jest.fn().mockResolvedValue(permission);
     const openSettings = jest.fn().mockResolvedValue();
@@ -22,17 +22,19 @@ describe('the microphone', () => {
         requestRecordingPermissionsAsync: dialog,
       },
       'expo-linking': { openSettings },
+      'react-native': { Platform: { OS: platform } },
     });
     return { microphone, read, dialog, openSettings };
   }
 
   test.each([
-    ['a grant', 'granted', GRANTED],
-    ['a first launch', 'undetermined', NEVER_ASKED],
-    ['a lapsed "Only this time"', 'undetermined', ASK_AGAIN],
-    ['a lasting refusal', 'denied', BLOCKED],
-  ])('reads %s as %s, with no dialog', async (_, expected, permission) => {
-    const { microphone, dialog } = launch(permission);
+    ['android', 'a grant', 'granted', GRANTED],
+    ['android', 'an expired "Only this time"', 'undetermined', ASK_AGAIN],
+    ['android', 'a dialog dismissed in an earlier launch', 'undetermined', BLOCKED],
+    ['ios', 'a first launch', 'undetermined', NEVER_ASKED],
+    ['ios', 'a denial', 'denied', BLOCKED],
+  ])('on %s reads %s as %s, with no dialog', async (platform, _, expected, permission) => {
+    const { microphone, dialog } = launch(permission, platform);
 
     expect(await microphone.read()).toBe(expected);
     expect(dialog).not.toHaveBeenCalled();
@@ -94,9 +96,10 @@ describe('appLifecycle', () => {
 });
 
 describe('vibration', () => {
-  function launch(OS, motor) {
+  function launch(platform, motor) {
     return load('vibration', {
-      'react-native': { Platform: { OS } },
+      'react-native': { Platform: { OS: platform } },
+      expo: { requireNativeModule: () => ({ vibrateAsMedia: () => motor('media') }) },
       'expo-haptics': {
         ImpactFeedbackStyle: { Heavy: 'heavy', Light: 'light' },
         AndroidHaptics: { Virtual_Key: 'virtual-key' },
@@ -109,9 +112,9 @@ describe('vibration', () => {
   test.each([
     ['ios', 'beat', 'heavy'],
     ['ios', 'touch', 'light'],
-    ['android', 'beat', 'heavy'],
+    ['android', 'beat', 'media'],
     ['android', 'touch', 'virtual-key'],
-  ])('on %s a %s is %s', (platform, kind, expected) => {
+  ])('on %s a %s uses the %s effect', (platform, kind, expected) => {
     const motor = jest.fn().mockResolvedValue();
     launch(platform, motor).pulse(kind);
 
@@ -136,7 +139,9 @@ describe('the announcer', () => {
       addEventListener: (name, listener) => (listeners[name] = listener),
       announceForAccessibilityWithOptions: (...args) => spoken.push(args),
     };
-    const announcer = load('announcer', { 'react-native': { AccessibilityInfo } });
+    const announcer = load('announcer', {
+      'react-native': { AccessibilityInfo, Platform: { OS: 'ios' } },
+    });
     return { announcer, spoken, switchReader: listeners.screenReaderChanged };
   }
 
