@@ -1,13 +1,13 @@
 import sets from '@/content/paced-sets.json';
 
-import { aLineOfAtMost, aSlug, repeated, wordsOf } from './words';
+import { createLineMatcher, SLUG_MATCHER, findDuplicates, groupByWord } from './words';
 
 const sentences = sets.flatMap((set) => set.sentences);
 
-/** For each sentence of a set, the syllables in its longest word. */
-const longestWords = (set) =>
+/** Returns, for each sentence of `set`, the syllable count of its longest word. */
+const getMaxSyllableCounts = (set) =>
   set.sentences.map(({ syllables }) =>
-    Math.max(...wordsOf(syllables).map(({ parts }) => parts.length)),
+    Math.max(...groupByWord(syllables).map(({ parts }) => parts.length)),
   );
 
 test('there are at least eight sets', () => {
@@ -15,13 +15,13 @@ test('there are at least eight sets', () => {
 });
 
 test('no id, title or sentence is used twice', () => {
-  expect(repeated([...sets, ...sentences].map(({ id }) => id))).toEqual([]);
-  expect(repeated(sets.map(({ title }) => title))).toEqual([]);
-  expect(repeated(sentences.map(({ syllables }) => syllables.join('')))).toEqual([]);
+  expect(findDuplicates([...sets, ...sentences].map(({ id }) => id))).toEqual([]);
+  expect(findDuplicates(sets.map(({ title }) => title))).toEqual([]);
+  expect(findDuplicates(sentences.map(({ syllables }) => syllables.join('')))).toEqual([]);
 });
 
 test('the first sets rise from one-syllable words to longer ones', () => {
-  const [first, second, third] = sets.map(longestWords);
+  const [first, second, third] = sets.map(getMaxSyllableCounts);
   expect(new Set(first)).toEqual(new Set([1]));
   expect(new Set(second)).toEqual(new Set([2]));
   expect(Math.min(...third)).toBeGreaterThanOrEqual(3);
@@ -30,11 +30,11 @@ test('the first sets rise from one-syllable words to longer ones', () => {
 describe.each(sets)('$id', (set) => {
   test('is complete and fits its sheet', () => {
     expect(set).toEqual({
-      id: aSlug,
-      title: aLineOfAtMost(20),
-      aim: aLineOfAtMost(50),
+      id: SLUG_MATCHER,
+      title: createLineMatcher(20),
+      aim: createLineMatcher(50),
       suggestedSpm: expect.any(Number),
-      sentences: set.sentences.map(() => ({ id: aSlug, syllables: expect.any(Array) })),
+      sentences: set.sentences.map(() => ({ id: SLUG_MATCHER, syllables: expect.any(Array) })),
     });
   });
 

@@ -1,10 +1,10 @@
 import sets from '@/content/paced-sets.json';
 import texts from '@/content/texts.json';
 
-import { isVowel, pronunciations, repeated, wordsOf } from './words';
+import { isVowel, getPronunciations, findDuplicates, groupByWord } from './words';
 
 /** Syllable counts of the words that the pronouncing dictionary lacks. */
-const UNLISTED = new Map([
+const UNLISTED_SYLLABLE_COUNTS = new Map([
   ['colin’s', 2],
   ['cookery', 3],
   ['hummed', 1],
@@ -18,17 +18,19 @@ const sentences = [
 
 /** Each distinct split of each word, once. */
 const splits = [
-  ...new Map(sentences.flatMap(wordsOf).map((split) => [split.parts.join('·'), split])).values(),
+  ...new Map(
+    sentences.flatMap(groupByWord).map((split) => [split.parts.join('·'), split]),
+  ).values(),
 ];
 
-const syllableCounts = (word) =>
-  UNLISTED.has(word)
-    ? [UNLISTED.get(word)]
-    : pronunciations(word).map((sounds) => sounds.filter(isVowel).length);
+const getSyllableCounts = (word) =>
+  UNLISTED_SYLLABLE_COUNTS.has(word)
+    ? [UNLISTED_SYLLABLE_COUNTS.get(word)]
+    : getPronunciations(word).map((phonemes) => phonemes.filter(isVowel).length);
 
 test('a syllable is letters, with its own punctuation and at most one trailing space', () => {
-  const form = /^‘?[a-z][a-z’]*(-|[,.?!]?’? ?)$/i;
-  expect(sentences.flat().filter((syllable) => !form.test(syllable))).toEqual([]);
+  const syllablePattern = /^‘?[a-z][a-z’]*(-|[,.?!]?’? ?)$/i;
+  expect(sentences.flat().filter((syllable) => !syllablePattern.test(syllable))).toEqual([]);
 });
 
 test('each list of syllables joins into exactly one sentence', () => {
@@ -49,18 +51,21 @@ test('a quotation closes in the sentence that opens it', () => {
 
 test('every word has as many syllables as one of its pronunciations', () => {
   const miscounted = splits.filter(
-    ({ word, parts }) => !syllableCounts(word).includes(parts.length),
+    ({ word, parts }) => !getSyllableCounts(word).includes(parts.length),
   );
   expect(miscounted).toEqual([]);
 });
 
-test.each([...UNLISTED.keys()])('%s is in use, and the dictionary really lacks it', (word) => {
-  expect(splits.map((split) => split.word)).toContain(word);
-  expect(pronunciations(word)).toEqual([]);
-});
+test.each([...UNLISTED_SYLLABLE_COUNTS.keys()])(
+  '%s is in use, and the dictionary really lacks it',
+  (word) => {
+    expect(splits.map((split) => split.word)).toContain(word);
+    expect(getPronunciations(word)).toEqual([]);
+  },
+);
 
 test('a word is split the same way everywhere', () => {
-  expect(repeated(splits.map(({ word }) => word))).toEqual([]);
+  expect(findDuplicates(splits.map(({ word }) => word))).toEqual([]);
 });
 
 test.each([

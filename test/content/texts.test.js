@@ -1,28 +1,28 @@
 import sets from '@/content/paced-sets.json';
 import texts from '@/content/texts.json';
 
-import { aLineOfAtMost, aSlug, repeated } from './words';
+import { createLineMatcher, SLUG_MATCHER, findDuplicates } from './words';
 
 const TOPICS = ['everyday', 'phone', 'work', 'story'];
 const LIMITS = {
-  1: { fewestWords: 60, mostWords: 90, sentenceSyllables: 16 },
-  2: { fewestWords: 110, mostWords: 160, sentenceSyllables: 30 },
-  3: { fewestWords: 180, mostWords: 260, sentenceSyllables: 30 },
+  1: { minWordCount: 60, maxWordCount: 90, maxSentenceSyllables: 16 },
+  2: { minWordCount: 110, maxWordCount: 160, maxSentenceSyllables: 30 },
+  3: { minWordCount: 180, maxWordCount: 260, maxSentenceSyllables: 30 },
 };
 
 test('there are thirty texts, each with its own title', () => {
   expect(texts).toHaveLength(30);
-  expect(repeated(texts.map(({ title }) => title))).toEqual([]);
+  expect(findDuplicates(texts.map(({ title }) => title))).toEqual([]);
 });
 
 test('ids are unique, also beside the paced sets that texts are listed with', () => {
-  expect(repeated([...texts, ...sets].map(({ id }) => id))).toEqual([]);
+  expect(findDuplicates([...texts, ...sets].map(({ id }) => id))).toEqual([]);
 });
 
 test('one text a level is free, each on a different topic', () => {
   const freeTexts = texts.filter(({ free }) => free);
   expect(freeTexts.map(({ level }) => level)).toEqual([1, 2, 3]);
-  expect(repeated(freeTexts.map(({ topic }) => topic))).toEqual([]);
+  expect(findDuplicates(freeTexts.map(({ topic }) => topic))).toEqual([]);
 });
 
 describe.each([1, 2, 3])('level %i', (level) => {
@@ -42,10 +42,10 @@ describe.each(texts)('$id', (text) => {
 
   test('is complete and fits its row', () => {
     expect(text).toEqual({
-      id: aSlug,
+      id: SLUG_MATCHER,
       level: expect.any(Number),
       topic: expect.any(String),
-      title: aLineOfAtMost(26),
+      title: createLineMatcher(26),
       body: expect.any(String),
       syllables: expect.any(Array),
       free: expect.any(Boolean),
@@ -54,11 +54,11 @@ describe.each(texts)('$id', (text) => {
   });
 
   test('keeps to the lengths of its level', () => {
-    const { fewestWords, mostWords, sentenceSyllables } = LIMITS[text.level];
+    const { minWordCount, maxWordCount, maxSentenceSyllables } = LIMITS[text.level];
     const wordCount = text.body.split(/\s+/).length;
-    expect(wordCount).toBeGreaterThanOrEqual(fewestWords);
-    expect(wordCount).toBeLessThanOrEqual(mostWords);
-    expect(text.syllables.filter(({ length }) => length > sentenceSyllables)).toEqual([]);
+    expect(wordCount).toBeGreaterThanOrEqual(minWordCount);
+    expect(wordCount).toBeLessThanOrEqual(maxWordCount);
+    expect(text.syllables.filter(({ length }) => length > maxSentenceSyllables)).toEqual([]);
   });
 
   test('has syllables that join back into the body', () => {
@@ -66,7 +66,10 @@ describe.each(texts)('$id', (text) => {
   });
 
   test('breaks paragraphs only between sentences', () => {
-    const ends = (pieces) => pieces.map((_, index) => pieces.slice(0, index + 1).join(' ').length);
-    expect(ends(sentences)).toEqual(expect.arrayContaining(ends(text.body.split('\n\n'))));
+    const getEndOffsets = (segments) =>
+      segments.map((_, index) => segments.slice(0, index + 1).join(' ').length);
+    expect(getEndOffsets(sentences)).toEqual(
+      expect.arrayContaining(getEndOffsets(text.body.split('\n\n'))),
+    );
   });
 });

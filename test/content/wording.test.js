@@ -2,7 +2,7 @@ import exercises from '@/content/exercises.json';
 import sets from '@/content/paced-sets.json';
 import texts from '@/content/texts.json';
 
-/** Everything in the bundled content that a person reads. */
+/** Every user-visible string in the bundled content. */
 const lines = [
   ...exercises.flatMap(({ title, trains, coaching, prompts }) => [
     title,

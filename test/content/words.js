@@ -1,33 +1,37 @@
 import { dictionary } from 'cmu-pronouncing-dictionary';
 
-const VARIANTS = ['', '(1)', '(2)', '(3)', '(4)'];
+const VARIANT_SUFFIXES = ['', '(1)', '(2)', '(3)', '(4)'];
 
-/** A word or syllable in lower case, without punctuation other than an inner apostrophe. */
-export const bare = (text) => text.toLowerCase().replace(/^[^a-z]+|[^a-z]+$/g, '');
+/** Returns `text` in lower case, without leading or trailing non-letters. */
+export const normalizeWord = (text) => text.toLowerCase().replace(/^[^a-z]+|[^a-z]+$/g, '');
 
-/** Each way that the dictionary says a word, as a list of ARPAbet sounds. */
-export const pronunciations = (word) =>
-  VARIANTS.map((variant) => word.replaceAll('’', "'") + variant)
+/** Returns each CMUdict pronunciation of `word` as an array of ARPAbet phonemes. */
+export const getPronunciations = (word) =>
+  VARIANT_SUFFIXES.map((suffix) => word.replaceAll('’', "'") + suffix)
     .filter((key) => Object.hasOwn(dictionary, key))
     .map((key) => dictionary[key].split(' #')[0].split(' '));
 
 /** In ARPAbet only vowels carry a stress digit, and a syllable has exactly one. */
-export const isVowel = (sound) => /\d$/.test(sound);
+export const isVowel = (phoneme) => /\d$/.test(phoneme);
 
-/** Groups a sentence's syllables by word. The halves of "check-up" count as a word each. */
-export function wordsOf(syllables) {
+/** Groups a sentence's `syllables` by word. A hyphen is a word boundary, as in "check-up". */
+export function groupByWord(syllables) {
   const words = [[]];
   for (const syllable of syllables) {
     words.at(-1).push(syllable);
     if (/[ -]$/.test(syllable)) words.push([]);
   }
-  return words.map((parts) => ({ word: bare(parts.join('')), parts: parts.map(bare) }));
+  return words.map((parts) => ({
+    word: normalizeWord(parts.join('')),
+    parts: parts.map(normalizeWord),
+  }));
 }
 
-export const repeated = (values) => values.filter((value, index) => values.indexOf(value) < index);
+export const findDuplicates = (values) =>
+  values.filter((value, index) => values.indexOf(value) < index);
 
-export const aSlug = expect.stringMatching(/^[a-z]+(-[a-z0-9]+)*$/);
+export const SLUG_MATCHER = expect.stringMatching(/^[a-z]+(-[a-z0-9]+)*$/);
 
-/** Matches one trimmed line that opens with a capital. */
-export const aLineOfAtMost = (length) =>
-  expect.stringMatching(new RegExp(`^[A-Z].{0,${length - 2}}\\S$`));
+/** Matches one trimmed, capitalized line of at most `maxLength` characters. */
+export const createLineMatcher = (maxLength) =>
+  expect.stringMatching(new RegExp(`^[A-Z].{0,${maxLength - 2}}\\S$`));
