@@ -5,6 +5,8 @@ const VARIANT_SUFFIXES = ['', '(1)', '(2)', '(3)', '(4)'];
 /** Returns `text` in lower case, without leading or trailing non-letters. */
 export const normalizeWord = (text) => text.toLowerCase().replace(/^[^a-z]+|[^a-z]+$/g, '');
 
+export const getWords = (text) => text.split(' ').map(normalizeWord);
+
 /** Returns each CMUdict pronunciation of `word` as an array of ARPAbet phonemes. */
 export const getPronunciations = (word) =>
   VARIANT_SUFFIXES.map((suffix) => word.replaceAll('’', "'") + suffix)
