@@ -4,6 +4,8 @@ import { createLineMatcher, SLUG_MATCHER, findDuplicates, groupByWord } from './
 
 const sentences = sets.flatMap((set) => set.sentences);
 
+const findSet = (id) => sets.find((set) => set.id === id);
+
 /** Returns, for each sentence of `set`, the syllable count of its longest word. */
 const getMaxSyllableCounts = (set) =>
   set.sentences.map(({ syllables }) =>
@@ -25,6 +27,18 @@ test('the first sets rise from one-syllable words to longer ones', () => {
   expect(new Set(first)).toEqual(new Set([1]));
   expect(new Set(second)).toEqual(new Set([2]));
   expect(Math.min(...third)).toBeGreaterThanOrEqual(3);
+});
+
+test.each(['names-and-numbers', 'at-the-doctors', 'interviews'])(
+  'the set %s has no word of more than three syllables',
+  (id) => {
+    expect(Math.max(...getMaxSyllableCounts(findSet(id)))).toBeLessThanOrEqual(3);
+  },
+);
+
+test.each(['I stutter', 'I stammer'])('the set saying-you-stutter offers "%s"', (wording) => {
+  const lines = findSet('saying-you-stutter').sentences.map(({ syllables }) => syllables.join(''));
+  expect(lines).toContainEqual(expect.stringContaining(wording));
 });
 
 describe.each(sets)('$id', (set) => {

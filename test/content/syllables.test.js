@@ -9,6 +9,7 @@ const UNLISTED_SYLLABLE_COUNTS = new Map([
   ['cookery', 3],
   ['hummed', 1],
   ['lettings', 2],
+  ['postcode', 2],
 ]);
 
 const sentences = [
@@ -73,5 +74,14 @@ test.each([
   ['every', ['ev', 'ery']],
   ['idea', ['i', 'de', 'a']],
 ])('%s is split as it is spoken, not as it is hyphenated', (word, parts) => {
+  expect(splits).toContainEqual({ word, parts });
+});
+
+test.each([
+  ['chocolate', ['choc', 'olate']],
+  ['heron', ['her', 'on']],
+  ['recipe', ['rec', 'i', 'pe']],
+  ['sticky', ['stick', 'y']],
+])('%s is split after the consonant that closes its short first vowel', (word, parts) => {
   expect(splits).toContainEqual({ word, parts });
 });

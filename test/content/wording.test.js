@@ -1,21 +1,26 @@
 import exercises from '@/content/exercises.json';
+import outlines from '@/content/outlines.json';
 import sets from '@/content/paced-sets.json';
+import decks from '@/content/questions.json';
 import texts from '@/content/texts.json';
 
 /** Every user-visible string in the bundled content. */
 const lines = [
-  ...exercises.flatMap(({ title, trains, coaching, prompts }) => [
+  ...exercises.flatMap(({ title, trains, coaching, prompts, spokenLabels = {} }) => [
     title,
     trains,
     coaching,
     ...prompts,
+    ...Object.values(spokenLabels),
   ]),
   ...sets.flatMap(({ title, aim, sentences }) => [
     title,
     aim,
     ...sentences.map(({ syllables }) => syllables.join('')),
   ]),
-  ...texts.flatMap(({ title, body }) => [title, ...body.split('\n\n')]),
+  ...texts.flatMap(({ title, scene = '', body }) => [title, scene, ...body.split('\n\n')]),
+  ...decks.flatMap(({ title, questions }) => [title, ...questions]),
+  ...outlines.flatMap(({ title, body }) => [title, ...body.replace(/[[\]]/g, '').split('\n')]),
 ];
 
 test.each([
