@@ -1,34 +1,40 @@
-import type { Paragraph, SpokenSentence, SyllableCorrections } from '@/types/practiceText';
+import type {
+  Paragraph,
+  SpokenSentence,
+  SpokenWord,
+  SyllableCorrections,
+} from '@/types/practiceText';
 
-import { mergeMarkSegments, splitAtOffsets } from './characters';
-import { applyCorrection } from './corrections';
+import type { WordParts } from './characters';
 import { tokenizeWords } from './parsing/tokenizeWords';
+import { splitSyllables } from './syllables/splitSyllables';
+import { verbalizeSentence } from './verbalization/verbalizeSentence';
 
-const BEFORE_NEXT_SYLLABLE = /[aeiouy]+[^aeiouy]{0,3}?(?=[^aeiouy](?!e[sd]?$)[aeiouy])/gi;
-
-function splitSyllables(core: string): string[] {
-  const matches = [...core.matchAll(BEFORE_NEXT_SYLLABLE)];
-  return splitAtOffsets(
-    core,
-    matches.map((match) => match.index + match[0].length),
-  );
+function attachMarks(syllables: string[], { leadingMarks, trailingMarks }: WordParts): string[] {
+  return syllables.map((syllable, index) => {
+    const prefix = index === 0 ? leadingMarks : '';
+    const suffix = index === syllables.length - 1 ? trailingMarks : '';
+    return prefix + syllable + suffix;
+  });
 }
 
-/** Returns one spoken sentence for each written sentence of `paragraphs`. */
+/** Returns one spoken sentence, with at least one word, for each sentence of `paragraphs`. */
 export function buildSpokenSentences(
   paragraphs: Paragraph[],
   corrections: SyllableCorrections,
 ): SpokenSentence[] {
+  const syllableCache = new Map<string, string[]>();
+
+  function buildWord(word: WordParts): SpokenWord {
+    const syllables = syllableCache.get(word.core) ?? splitSyllables(word.core, corrections);
+    syllableCache.set(word.core, syllables);
+    return { syllables: attachMarks(syllables, word) };
+  }
+
   return paragraphs
-    .flatMap(({ sentences }) => sentences)
-    .map(({ text }) => ({
-      text,
-      words: tokenizeWords(text).map(({ leadingMarks, core, trailingMarks }) => ({
-        syllables: mergeMarkSegments([
-          leadingMarks,
-          ...(applyCorrection(core, corrections) ?? splitSyllables(core)),
-          trailingMarks,
-        ]),
-      })),
-    }));
+    .flatMap((paragraph) => paragraph.sentences)
+    .map((sentence) => {
+      const text = verbalizeSentence(sentence.text);
+      return { text, words: tokenizeWords(text).map(buildWord) };
+    });
 }

@@ -12,6 +12,9 @@ export const startsWithUpperCase = (text: string) =>
 export const startsWithLowerCase = (text: string) =>
   text.charAt(0) !== text.charAt(0).toUpperCase();
 
+export const capitalize = (text: string) =>
+  text.replace(/^[a-z]/, (letter) => letter.toUpperCase());
+
 /** Builds a set from a whitespace-separated list. */
 export const createWordSet = (words: string) => new Set(words.trim().split(/\s+/));
 
