@@ -4,17 +4,17 @@ import { TitleBlock } from '@/components/practice/TitleBlock';
 import { ToolLayout } from '@/components/practice/ToolLayout';
 import { ScreenContainer, Orb, PillButton, RoundButton, TopBar } from '@/components/ui';
 import { Benefits } from '@/components/unlock/Benefits';
-import { StoreAnswer } from '@/components/unlock/StoreAnswer';
+import { PurchaseBanner } from '@/components/unlock/PurchaseBanner';
 import { useProduct } from '@/hooks/unlock/useProduct';
-import { useStoreRequest } from '@/hooks/unlock/useStoreRequest';
+import { usePurchaseRequest } from '@/hooks/unlock/usePurchaseRequest';
 import { useUnlocked } from '@/hooks/useStores';
 import type { ScreenProps } from '@/types/navigation';
 
 export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>) {
   const unlocked = useUnlocked();
   const [arrivedUnlocked] = useState(unlocked);
-  const { product, askAgain } = useProduct();
-  const { waitingFor, outcome, send, forget } = useStoreRequest();
+  const { product, reloadProduct } = useProduct();
+  const { activeRequest, outcome, sendRequest, clearOutcome } = usePurchaseRequest();
   const { exercise, text } = route.params ?? {};
   const price = typeof product === 'string' ? null : product.price;
   const noPrice = product === 'unavailable' && !unlocked;
@@ -27,8 +27,8 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>) {
   }, [unlocked, arrivedUnlocked, exercise, text, navigation]);
 
   function retry() {
-    forget();
-    askAgain();
+    clearOutcome();
+    reloadProduct();
   }
 
   return (
@@ -38,7 +38,7 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>) {
       </TopBar>
       <ToolLayout
         status={
-          <StoreAnswer
+          <PurchaseBanner
             outcome={outcome ?? (noPrice ? 'unavailable' : null)}
             onRetry={noPrice ? retry : undefined}
           />
@@ -62,14 +62,14 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>) {
               <PillButton
                 variant="plain"
                 label="Restore"
-                busy={waitingFor === 'restore'}
-                onPress={() => send('restore')}
+                busy={activeRequest === 'restore'}
+                onPress={() => sendRequest('restore')}
               />
               <PillButton
                 label={price ? `Buy for ${price}` : 'Buy'}
                 disabled={!price}
-                busy={waitingFor === 'buy' || product === 'loading'}
-                onPress={() => send('buy')}
+                busy={activeRequest === 'buy' || product === 'loading'}
+                onPress={() => sendRequest('buy')}
               />
             </>
           )

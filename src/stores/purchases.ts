@@ -3,11 +3,12 @@ import { createStore } from 'zustand';
 import type { Entitlement } from '@/lib/records';
 import { UNLOCK_PRODUCT_ID } from '@/services/BillingService';
 import type { Services } from '@/services/Services';
-import { withinStoreLimit } from '@/services/storeLimit';
+import { withBillingTimeout } from '@/services/billingTimeout';
 
 import type { RecordStore } from './recordStore';
 
-export type StoreOutcome = 'purchased' | 'pending' | 'cancelled' | 'unavailable' | 'nothing-owned';
+export type PurchaseOutcome =
+  'purchased' | 'pending' | 'cancelled' | 'unavailable' | 'nothing-owned';
 
 /** Turns the store's answers into the entitlement. One that comes after the limit still unlocks. */
 export function createPurchases(
@@ -28,13 +29,13 @@ export function createPurchases(
     });
   }
 
-  async function buy(): Promise<StoreOutcome> {
+  async function buy(): Promise<PurchaseOutcome> {
     const result = await billing.buy();
     if (result.status === 'purchased') unlock(result.token);
     return result.status;
   }
 
-  async function restore(): Promise<StoreOutcome> {
+  async function restore(): Promise<PurchaseOutcome> {
     const owned = await billing.restore();
     if (owned === 'unavailable') return owned;
     if (!owned.includes(UNLOCK_PRODUCT_ID)) return 'nothing-owned';
@@ -44,9 +45,9 @@ export function createPurchases(
 
   return {
     ...store,
-    getProduct: () => withinStoreLimit(billing.getProduct(), appLifecycle),
-    buy: () => withinStoreLimit(buy(), appLifecycle),
-    restore: () => withinStoreLimit(restore(), appLifecycle),
+    getProduct: () => withBillingTimeout(billing.getProduct(), appLifecycle),
+    buy: () => withBillingTimeout(buy(), appLifecycle),
+    restore: () => withBillingTimeout(restore(), appLifecycle),
     watchLatePurchases: () =>
       billing.onLatePurchase(({ productId, token }) => {
         if (productId === UNLOCK_PRODUCT_ID) unlock(token);

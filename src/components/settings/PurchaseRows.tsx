@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, ListRow } from '@/components/ui';
-import { StoreAnswer } from '@/components/unlock/StoreAnswer';
-import { useStoreRequest } from '@/hooks/unlock/useStoreRequest';
+import { PurchaseBanner } from '@/components/unlock/PurchaseBanner';
+import { usePurchaseRequest } from '@/hooks/unlock/usePurchaseRequest';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useUnlocked } from '@/hooks/useStores';
 import { GAP } from '@/theme';
@@ -13,7 +13,7 @@ const CONTENTS = 'Every exercise, every text and DAF while reading';
 
 export function PurchaseRows() {
   const navigation = useRootNavigation();
-  const { waitingFor, outcome, send } = useStoreRequest();
+  const { activeRequest, outcome, sendRequest } = usePurchaseRequest();
 
   if (useUnlocked()) {
     const tick = <Icon name="checkmark-circle" tone="onset" />;
@@ -31,10 +31,10 @@ export function PurchaseRows() {
         <LinkRow
           icon="refresh-outline"
           title="Restore"
-          detail={waitingFor ? 'Asking the store…' : undefined}
-          onPress={() => send('restore')}
+          detail={activeRequest ? 'Asking the store…' : undefined}
+          onPress={() => sendRequest('restore')}
         />
-        <StoreAnswer outcome={outcome} />
+        <PurchaseBanner outcome={outcome} />
       </View>
     </>
   );

@@ -12,5 +12,5 @@ export function useProduct() {
     if (product === 'loading') void purchases.getProduct().then(setProduct);
   }, [product, purchases]);
 
-  return { product, askAgain: () => setProduct('loading') };
+  return { product, reloadProduct: () => setProduct('loading') };
 }

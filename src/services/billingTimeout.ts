@@ -8,7 +8,7 @@ const LIMIT_MS = 10000;
  * Gives up waiting for a slow store. The store's own sheet takes the app out of `active`, and
  * that time is the person's, so it does not count.
  */
-export function withinStoreLimit<Result>(call: Promise<Result>, appLifecycle: AppLifecycle) {
+export function withBillingTimeout<Result>(call: Promise<Result>, appLifecycle: AppLifecycle) {
   return new Promise<Result | 'unavailable'>((resolve) => {
     let waited = ZEROED;
     let timer: ReturnType<typeof setTimeout> | undefined;

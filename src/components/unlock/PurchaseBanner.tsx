@@ -1,7 +1,7 @@
 import { Banner, type BannerText } from '@/components/ui';
-import type { StoreOutcome } from '@/stores/purchases';
+import type { PurchaseOutcome } from '@/stores/purchases';
 
-const ANSWERS: Partial<Record<StoreOutcome, BannerText>> = {
+const BANNERS: Partial<Record<PurchaseOutcome, BannerText>> = {
   pending: {
     icon: 'time',
     title: 'Waiting for approval',
@@ -20,12 +20,12 @@ const ANSWERS: Partial<Record<StoreOutcome, BannerText>> = {
 };
 
 interface Props {
-  outcome: StoreOutcome | null;
+  outcome: PurchaseOutcome | null;
   onRetry?(): void;
 }
 
-export function StoreAnswer({ outcome, onRetry }: Props) {
-  const answer = outcome && ANSWERS[outcome];
+export function PurchaseBanner({ outcome, onRetry }: Props) {
+  const answer = outcome && BANNERS[outcome];
   return (
     answer && (
       <Banner
