@@ -17,8 +17,8 @@ export interface BillingService {
   getProduct(): Promise<Product | 'unavailable'>;
   /** Buying what is already owned gives `purchased`. */
   buy(): Promise<BuyResult>;
-  /** The ids of the products that the store account owns. */
-  restore(): Promise<string[] | 'unavailable'>;
+  /** The ids of the owned products, or `cancelled` if the user dismisses the store's sign-in. */
+  restore(): Promise<string[] | 'unavailable' | 'cancelled'>;
   /**
    * Purchases that complete outside `buy`: an approval, or a payment just before the app was
    * killed. What is merely owned is not reported, so a new install unlocks through Restore.

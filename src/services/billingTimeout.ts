@@ -1,33 +1,35 @@
-import { elapsedMs, halted, started, ZEROED } from '@/lib/stopwatch';
-
 import type { AppLifecycle, LifecycleState } from './device';
 
-const LIMIT_MS = 10000;
+export const BILLING_TIMEOUT_MS = 10000;
+/** The store may still be verifying the payment when its sheet closes. */
+export const TIMEOUT_AFTER_SHEET_MS = 60000;
 
 /**
- * Gives up waiting for a slow store. The store's own sheet takes the app out of `active`, and
- * that time is the person's, so it does not count.
+ * Resolves `unavailable` if `call` takes longer than `BILLING_TIMEOUT_MS`. The timer stops when the
+ * app leaves the `active` state, as it does under the store's sheet, and restarts with
+ * `resumedTimeoutMs` when the app is active again.
  */
-export function withBillingTimeout<Result>(call: Promise<Result>, appLifecycle: AppLifecycle) {
+export function withBillingTimeout<Result>(
+  call: Promise<Result>,
+  appLifecycle: AppLifecycle,
+  resumedTimeoutMs: number,
+) {
   return new Promise<Result | 'unavailable'>((resolve) => {
-    let waited = ZEROED;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
-    const finish = (result: Result | 'unavailable') => {
+    function settleCall(result: Result | 'unavailable') {
       clearTimeout(timer);
-      stopFollowing();
+      unsubscribe();
       resolve(result);
-    };
-    const follow = (state: LifecycleState) => {
-      const now = performance.now();
-      clearTimeout(timer);
-      waited = state === 'active' ? started(waited, now) : halted(waited, now);
-      if (state !== 'active') return;
-      timer = setTimeout(() => finish('unavailable'), LIMIT_MS - elapsedMs(waited, now));
-    };
+    }
 
-    const stopFollowing = appLifecycle.onChange(follow);
-    follow(appLifecycle.current());
-    void call.then(finish);
+    function resetTimer(state: LifecycleState, timeoutMs: number) {
+      clearTimeout(timer);
+      if (state === 'active') timer = setTimeout(() => settleCall('unavailable'), timeoutMs);
+    }
+
+    const unsubscribe = appLifecycle.onChange((state) => resetTimer(state, resumedTimeoutMs));
+    resetTimer(appLifecycle.current(), BILLING_TIMEOUT_MS);
+    void call.then(settleCall);
   });
 }

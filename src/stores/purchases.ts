@@ -1,27 +1,32 @@
 import { createStore } from 'zustand';
 
-import type { Entitlement } from '@/lib/records';
 import { UNLOCK_PRODUCT_ID } from '@/services/BillingService';
+import {
+  BILLING_TIMEOUT_MS,
+  TIMEOUT_AFTER_SHEET_MS,
+  withBillingTimeout,
+} from '@/services/billingTimeout';
 import type { Services } from '@/services/Services';
-import { withBillingTimeout } from '@/services/billingTimeout';
 
-import type { RecordStore } from './recordStore';
+export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'unavailable' | 'not-found';
 
-export type PurchaseOutcome =
-  'purchased' | 'pending' | 'cancelled' | 'unavailable' | 'nothing-owned';
+interface EntitlementStore {
+  getState(): { value: { unlocked: boolean } };
+  change(fields: { unlocked: true; productId: string; verifiedAt: string }): Promise<unknown>;
+}
 
-/** Turns the store's answers into the entitlement. One that comes after the limit still unlocks. */
+/** Grants the entitlement from billing results, including one that arrives after its timeout. */
 export function createPurchases(
   { billing, installMarker, appLifecycle }: Services,
-  entitlement: RecordStore<Entitlement>,
+  entitlement: EntitlementStore,
 ) {
-  const store = createStore(() => ({ hasUnlockedSinceLaunch: false }));
+  const store = createStore(() => ({ isAwaitingApproval: false, hasUnlockedSinceLaunch: false }));
 
-  function unlock(token?: string) {
-    // Unlocking never depends on the token.
+  function grantEntitlement(token?: string) {
+    // The entitlement does not depend on `token` being saved.
     if (token) installMarker.savePurchaseToken(token).catch(() => undefined);
     if (entitlement.getState().value.unlocked) return;
-    store.setState({ hasUnlockedSinceLaunch: true });
+    store.setState({ isAwaitingApproval: false, hasUnlockedSinceLaunch: true });
     void entitlement.change({
       unlocked: true,
       productId: UNLOCK_PRODUCT_ID,
@@ -29,28 +34,29 @@ export function createPurchases(
     });
   }
 
-  async function buy(): Promise<PurchaseOutcome> {
+  async function buyUnlock(): Promise<PurchaseOutcome> {
     const result = await billing.buy();
-    if (result.status === 'purchased') unlock(result.token);
+    if (result.status === 'purchased') grantEntitlement(result.token);
+    if (result.status === 'pending') store.setState({ isAwaitingApproval: true });
     return result.status;
   }
 
-  async function restore(): Promise<PurchaseOutcome> {
-    const owned = await billing.restore();
-    if (owned === 'unavailable') return owned;
-    if (!owned.includes(UNLOCK_PRODUCT_ID)) return 'nothing-owned';
-    unlock();
+  async function restoreUnlock(): Promise<PurchaseOutcome> {
+    const result = await billing.restore();
+    if (result === 'unavailable' || result === 'cancelled') return result;
+    if (!result.includes(UNLOCK_PRODUCT_ID)) return 'not-found';
+    grantEntitlement();
     return 'purchased';
   }
 
   return {
     ...store,
-    getProduct: () => withBillingTimeout(billing.getProduct(), appLifecycle),
-    buy: () => withBillingTimeout(buy(), appLifecycle),
-    restore: () => withBillingTimeout(restore(), appLifecycle),
+    getProduct: () => withBillingTimeout(billing.getProduct(), appLifecycle, BILLING_TIMEOUT_MS),
+    buy: () => withBillingTimeout(buyUnlock(), appLifecycle, TIMEOUT_AFTER_SHEET_MS),
+    restore: () => withBillingTimeout(restoreUnlock(), appLifecycle, TIMEOUT_AFTER_SHEET_MS),
     watchLatePurchases: () =>
       billing.onLatePurchase(({ productId, token }) => {
-        if (productId === UNLOCK_PRODUCT_ID) unlock(token);
+        if (productId === UNLOCK_PRODUCT_ID) grantEntitlement(token);
       }),
   };
 }

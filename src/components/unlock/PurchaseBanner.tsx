@@ -1,7 +1,7 @@
 import { Banner, type BannerText } from '@/components/ui';
 import type { PurchaseOutcome } from '@/stores/purchases';
 
-const BANNERS: Partial<Record<PurchaseOutcome, BannerText>> = {
+const BANNER_TEXTS: Partial<Record<PurchaseOutcome, BannerText>> = {
   pending: {
     icon: 'time',
     title: 'Waiting for approval',
@@ -12,10 +12,11 @@ const BANNERS: Partial<Record<PurchaseOutcome, BannerText>> = {
     title: 'Store not reachable, try later',
     detail: 'What you already have keeps working.',
   },
-  'nothing-owned': {
+  // Offline, Google Play can answer from an empty cache, so this is no proof of no purchase.
+  'not-found': {
     icon: 'search',
     title: 'Nothing to restore',
-    detail: 'This store account has not bought the unlock.',
+    detail: 'If you bought the unlock, check that you are online and using the same store account.',
   },
 };
 
@@ -25,14 +26,13 @@ interface Props {
 }
 
 export function PurchaseBanner({ outcome, onRetry }: Props) {
-  const answer = outcome && BANNERS[outcome];
+  const bannerText = outcome && BANNER_TEXTS[outcome];
+  if (!bannerText) return null;
   return (
-    answer && (
-      <Banner
-        {...answer}
-        tone={outcome === 'unavailable' ? 'warning' : 'accent'}
-        action={onRetry && { label: 'Retry', onPress: onRetry }}
-      />
-    )
+    <Banner
+      {...bannerText}
+      tone={outcome === 'unavailable' ? 'warning' : 'accent'}
+      action={onRetry && { label: 'Retry', onPress: onRetry }}
+    />
   );
 }

@@ -1,24 +1,38 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
 import type { PurchaseOutcome } from '@/stores/purchases';
 
 import { useStores } from '../useStores';
 
-type Request = 'buy' | 'restore';
+type PurchaseRequest = 'buy' | 'restore';
 
-/** Buy and Restore, one at a time, with what the store last answered. */
+/** Sends one Buy or Restore request at a time, and returns the outcome to display. */
 export function usePurchaseRequest() {
   const { purchases } = useStores();
-  const [activeRequest, setActiveRequest] = useState<Request | null>(null);
-  const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
+  const isAwaitingApproval = useStore(purchases, (state) => state.isAwaitingApproval);
+  const [activeRequest, setActiveRequest] = useState<PurchaseRequest | null>(null);
+  const [lastOutcome, setLastOutcome] = useState<PurchaseOutcome | null>(null);
 
-  async function sendRequest(request: Request) {
+  // A result that arrives after the timeout supersedes `unavailable`.
+  useEffect(() => purchases.subscribe(() => setLastOutcome(null)), [purchases]);
+
+  async function sendRequest(request: PurchaseRequest) {
     if (activeRequest) return;
-    setOutcome(null);
     setActiveRequest(request);
-    setOutcome(await purchases[request]());
+    setLastOutcome(await purchases[request]());
     setActiveRequest(null);
   }
 
-  return { activeRequest, outcome, sendRequest, clearOutcome: () => setOutcome(null) };
+  function selectOutcome(): PurchaseOutcome | null {
+    if (activeRequest) return null;
+    return isAwaitingApproval && lastOutcome !== 'unavailable' ? 'pending' : lastOutcome;
+  }
+
+  return {
+    activeRequest,
+    outcome: selectOutcome(),
+    sendRequest,
+    clearOutcome: () => setLastOutcome(null),
+  };
 }
