@@ -1,4 +1,4 @@
-const { name, slug, version, scheme, userInterfaceStyle, experiments } =
+const { name, slug, version, scheme, userInterfaceStyle, experiments, extra } =
   require('../app.json').expo;
 
 module.exports = {
@@ -8,6 +8,7 @@ module.exports = {
   scheme,
   userInterfaceStyle,
   experiments,
+  extra,
   platforms: ['web'],
   web: { favicon: require.resolve('../assets/favicon.png'), lang: 'en-GB' },
 };

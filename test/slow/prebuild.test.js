@@ -91,14 +91,38 @@ describe('Android', () => {
     });
   });
 
-  test('the activity rotates, and outlives a payment and a change of theme or text size', async () => {
+  test('the activity rotates, and is not recreated by a payment or a configuration change', async () => {
     const [{ $: activity }] = (await readManifest('main')).application[0].activity;
 
     expect(activity['android:launchMode']).toBe('singleTop');
     expect(activity['android:screenOrientation']).toBe('unspecified');
     expect(activity['android:configChanges'].split('|')).toEqual(
-      expect.arrayContaining(['orientation', 'screenSize', 'uiMode', 'fontScale']),
+      expect.arrayContaining(['orientation', 'screenSize', 'uiMode', 'fontScale', 'navigation']),
     );
+  });
+
+  test('a right-to-left system language does not mirror the layout', async () => {
+    const [{ $: application }] = (await readManifest('main')).application;
+
+    expect(application['android:supportsRtl']).toBe('false');
+  });
+
+  test('a release is minified and optimised, with resource shrinking off', () => {
+    const properties = read('android/gradle.properties');
+
+    expect(properties).toContain('android.enableMinifyInReleaseBuilds=true');
+    expect(properties).not.toContain('android.enableShrinkResourcesInReleaseBuilds=true');
+    expect(read('android/app/build.gradle')).toContain('"proguard-android-optimize.txt"');
+  });
+
+  test('R8 keeps the JNI methods and the Expo module list', () => {
+    const [fileList] = captures(read('android/app/build.gradle'), /proguardFiles (.*)/g);
+    const rules = captures(fileList, /"([^"]+\.pro)"/g)
+      .map((file) => read(`android/app/${file}`))
+      .join('\n');
+
+    expect(rules).toContain('class app.andante.** { native <methods>; }');
+    expect(rules).toContain('-keep class expo.modules.ExpoModulesPackageList');
   });
 
   test("the widget's link opens the app", () => {
@@ -135,6 +159,16 @@ describe('iOS', () => {
     expect(info().UIUserInterfaceStyle).toBe('Automatic');
     expect(info().UISupportedInterfaceOrientations).toHaveLength(4);
     expect(info().CFBundleURLTypes[0].CFBundleURLSchemes).toContain('andante');
+  });
+
+  test("the scene delegate keeps an iPad's window controls in the safe-area inset", () => {
+    const { UISceneConfigurations } = info().UIApplicationSceneManifest;
+    const [scene] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+
+    expect(scene.UISceneDelegateClassName).toBe('$(PRODUCT_MODULE_NAME).SceneDelegate');
+    expect(read('ios/Andante/AppDelegate.swift')).toMatch(
+      /class SceneDelegate: ExpoAppSceneDelegate \{.*\.minimal/s,
+    );
   });
 
   test.each(['ios/Andante', 'targets/widget'])('%s declares no tracking and no data', (folder) => {
