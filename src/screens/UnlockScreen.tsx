@@ -1,14 +1,20 @@
 import { useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { TitleBlock } from '@/components/practice/TitleBlock';
 import { ToolLayout } from '@/components/practice/ToolLayout';
-import { ScreenContainer, Orb, PillButton, RoundButton, TopBar } from '@/components/ui';
+import { ScreenContainer, Orb, PillButton, RoundButton, Row, TopBar } from '@/components/ui';
 import { Benefits } from '@/components/unlock/Benefits';
 import { PurchaseBanner } from '@/components/unlock/PurchaseBanner';
 import { useProduct } from '@/hooks/unlock/useProduct';
 import { usePurchaseRequest } from '@/hooks/unlock/usePurchaseRequest';
+import { useFrame } from '@/hooks/useFrame';
 import { useUnlocked } from '@/hooks/useStores';
+import { GAP } from '@/theme';
 import type { ScreenProps } from '@/types/navigation';
+
+/** At large text sizes the banner scrolls, so that the buttons stay on a short screen. */
+const COMPACT_BANNER_MAX_HEIGHT = 170;
 
 export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>) {
   const unlocked = useUnlocked();
@@ -17,7 +23,10 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>) {
   const { activeRequest, outcome, sendRequest, clearOutcome } = usePurchaseRequest();
   const { exercise, text } = route.params ?? {};
   const price = typeof product === 'string' ? null : product.price;
-  const noPrice = product === 'unavailable' && !unlocked;
+  const isPriceUnavailable = product === 'unavailable';
+  const hasNoMessage = outcome === null || outcome === 'cancelled';
+  const displayedOutcome = isPriceUnavailable && hasNoMessage ? 'unavailable' : outcome;
+  const bannerMaxHeight = useFrame().isCompact ? COMPACT_BANNER_MAX_HEIGHT : undefined;
 
   useEffect(() => {
     if (!unlocked) return;
@@ -26,7 +35,7 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>) {
     else if (!arrivedUnlocked) navigation.goBack();
   }, [unlocked, arrivedUnlocked, exercise, text, navigation]);
 
-  function retry() {
+  function handleRetry() {
     clearOutcome();
     reloadProduct();
   }
@@ -37,12 +46,6 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>) {
         <RoundButton label="Close" icon="close" onPress={navigation.goBack} />
       </TopBar>
       <ToolLayout
-        status={
-          <PurchaseBanner
-            outcome={outcome ?? (noPrice ? 'unavailable' : null)}
-            onRetry={noPrice ? retry : undefined}
-          />
-        }
         stage={<Orb face={{ icon: 'lock-open' }} />}
         controls={
           <>
@@ -58,23 +61,35 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>) {
           unlocked ? (
             <PillButton label="Done" onPress={navigation.goBack} />
           ) : (
-            <>
-              <PillButton
-                variant="plain"
-                label="Restore"
-                busy={activeRequest === 'restore'}
-                onPress={() => sendRequest('restore')}
-              />
-              <PillButton
-                label={price ? `Buy for ${price}` : 'Buy'}
-                disabled={!price}
-                busy={activeRequest === 'buy' || product === 'loading'}
-                onPress={() => sendRequest('buy')}
-              />
-            </>
+            <View style={styles.actions}>
+              <ScrollView style={{ maxHeight: bannerMaxHeight }} alwaysBounceVertical={false}>
+                <PurchaseBanner
+                  outcome={displayedOutcome}
+                  onRetry={isPriceUnavailable ? handleRetry : undefined}
+                />
+              </ScrollView>
+              <Row>
+                <PillButton
+                  variant="plain"
+                  label="Restore"
+                  busy={activeRequest === 'restore'}
+                  onPress={() => sendRequest('restore')}
+                />
+                <PillButton
+                  label={price ? `Buy for ${price}` : 'Buy'}
+                  disabled={!price}
+                  busy={activeRequest === 'buy' || product === 'loading'}
+                  onPress={() => sendRequest('buy')}
+                />
+              </Row>
+            </View>
           )
         }
       />
     </ScreenContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flex: 1, gap: GAP.small },
+});

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, ListRow } from '@/components/ui';
@@ -11,9 +12,19 @@ import { LinkRow } from './LinkRow';
 
 const CONTENTS = 'Every exercise, every text and DAF while reading';
 
-export function PurchaseRows() {
+interface Props {
+  scrollIntoView(target: View): void;
+}
+
+export function PurchaseRows({ scrollIntoView }: Props) {
   const navigation = useRootNavigation();
   const { activeRequest, outcome, sendRequest } = usePurchaseRequest();
+  const restoreRef = useRef<View>(null);
+
+  async function handleRestore() {
+    await sendRequest('restore');
+    if (restoreRef.current) scrollIntoView(restoreRef.current);
+  }
 
   if (useUnlocked()) {
     const tick = <Icon name="checkmark-circle" tone="onset" />;
@@ -27,12 +38,12 @@ export function PurchaseRows() {
         detail={CONTENTS}
         onPress={() => navigation.navigate('Unlock')}
       />
-      <View style={styles.restore}>
+      <View ref={restoreRef} style={styles.restore}>
         <LinkRow
           icon="refresh-outline"
           title="Restore"
           detail={activeRequest ? 'Asking the store…' : undefined}
-          onPress={() => sendRequest('restore')}
+          onPress={handleRestore}
         />
         <PurchaseBanner outcome={outcome} />
       </View>
