@@ -4,20 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { ToolIllustration } from '@/components/home/ToolIllustration';
 import { TitleBlock } from '@/components/practice/TitleBlock';
 import { GuideRow } from '@/components/settings/GuideRow';
-import {
-  ScreenContainer,
-  Columns,
-  GroupLabel,
-  Passages,
-  ScrollPage,
-  TopBar,
-} from '@/components/ui';
-import { PRIVACY_GUIDE } from '@/content/guides';
-import licences from '@/content/licences.json';
+import { PrivacyRows } from '@/components/settings/PrivacyRows';
+import { ScreenContainer, Columns, GroupLabel, ScrollPage, TopBar } from '@/components/ui';
+import { PLATFORM_LICENCES } from '@/content/platformLicences';
 import { formatCount } from '@/lib/format';
 import { GAP } from '@/theme';
 
-function LicenceRow({ licence, text, packages }: (typeof licences)[number]) {
+function LicenceRow({ licence, text, packages }: (typeof PLATFORM_LICENCES)[number]) {
   const notices = packages.map(({ name, copyright }) => `${name}\n${copyright}`.trim());
   return (
     <GuideRow
@@ -47,13 +40,13 @@ export function AboutScreen() {
           detail="Speech practice at your own pace."
         />
         <Columns>
-          <View style={styles.privacy}>
+          <>
             <GroupLabel>Privacy</GroupLabel>
-            <Passages guide={PRIVACY_GUIDE} />
-          </View>
+            <PrivacyRows />
+          </>
           <>
             <GroupLabel>Open-source licences</GroupLabel>
-            {licences.map((entry) => (
+            {PLATFORM_LICENCES.map((entry) => (
               <LicenceRow key={entry.licence} {...entry} />
             ))}
           </>
@@ -65,5 +58,4 @@ export function AboutScreen() {
 
 const styles = StyleSheet.create({
   mark: { alignItems: 'center', paddingVertical: GAP.large },
-  privacy: { gap: GAP.small },
 });

@@ -17,6 +17,7 @@ describe('the licence list that `npm run licences` writes', () => {
     ['Ionicons', 'MIT'],
     ['Hermes', 'MIT'],
     ['Oboe', 'Apache-2.0'],
+    ['CMU Pronouncing Dictionary (CMUdict)', 'BSD-2-Clause'],
     ['scheduler', 'MIT'],
     ['expo-file-system', 'MIT'],
   ])('lists %s, which package.json does not name, under %s', (name, licence) => {
@@ -28,7 +29,17 @@ describe('the licence list that `npm run licences` writes', () => {
     ['fft.js', /^Copyright Fedor Indutny/],
     ['Mona Sans', /^Copyright .* Reserved Font Name "Mona"$/],
   ])('gives the copyright line of %s', (name, line) => {
-    expect(entryOf(name).packages).toContainEqual({ name, copyright: expect.stringMatching(line) });
+    expect(entryOf(name).packages).toContainEqual(
+      expect.objectContaining({ name, copyright: expect.stringMatching(line) }),
+    );
+  });
+
+  test.each([
+    ['react', ['android', 'ios']],
+    ['Oboe', ['android']],
+    ['SocketRocket', ['ios']],
+  ])('lists %s for %j', (name, platforms) => {
+    expect(entryOf(name).packages).toContainEqual(expect.objectContaining({ name, platforms }));
   });
 
   test('leaves out what never reaches a phone', () => {
