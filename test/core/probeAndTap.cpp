@@ -6,6 +6,16 @@
 
 using andante::Supervisor;
 
+namespace {
+
+std::string_view getFaultAt(Supervisor& supervisor, int ms) {
+  const char* fault =
+      supervisor.fault(Supervisor::Clock::time_point(std::chrono::milliseconds(ms)));
+  return fault ? fault : "none";
+}
+
+}  // namespace
+
 TEST("a sound plays once, unchanged, from the frame that is reported") {
   EngineCore core(kRate);
   core.unmute();
@@ -14,9 +24,9 @@ TEST("a sound plays once, unchanged, from the frame that is reported") {
   CHECK(core.play(sound.data(), sound.size()));
   CHECK(!core.soundStartFrame());
 
-  Signal wanted = sound;
-  append(wanted, steady(0, 0.96));
-  CHECK(render(core, steady(1, 1)) == wanted);
+  Signal expected = sound;
+  append(expected, steady(0, 0.96));
+  CHECK(render(core, steady(1, 1)) == expected);
   CHECK(core.soundStartFrame() == 1000);
 }
 
@@ -80,16 +90,30 @@ TEST("a tap that is not emptied keeps one second, and the next batch shows the j
 TEST("three seconds with no input is a failure, even while the output runs") {
   EngineCore core(kRate);
   Supervisor supervisor(core);
-  const auto faultAt = [&](int ms) -> std::string_view {
-    const char* fault =
-        supervisor.fault(Supervisor::Clock::time_point(std::chrono::milliseconds(ms)));
-    return fault ? fault : "none";
-  };
-  CHECK(faultAt(10000) == "none" && faultAt(12900) == "none");
+  CHECK(getFaultAt(supervisor, 10000) == "none" && getFaultAt(supervisor, 12900) == "none");
   render(core, Signal(kBlock));
-  CHECK(faultAt(13100) == "none");
+  CHECK(getFaultAt(supervisor, 13100) == "none");
   core.process({}, nullptr, kBlock);
-  CHECK(faultAt(16000) == "none" && faultAt(16200) == "failed");
+  CHECK(getFaultAt(supervisor, 16000) == "none" && getFaultAt(supervisor, 16200) == "failed");
+}
+
+TEST("in output mode only three seconds with no callback is a failure") {
+  EngineCore core(kRate, andante::EngineMode::Output);
+  Supervisor supervisor(core);
+  Signal output(kBlock * 2);
+  for (int ms : {10000, 14000, 18000}) {
+    core.process({}, output.data(), kBlock);
+    CHECK(getFaultAt(supervisor, ms) == "none", ms);
+  }
+  CHECK(getFaultAt(supervisor, 21100) == "failed");
+}
+
+TEST("output mode counts rendered frames, but no input and no glitch") {
+  EngineCore core(kRate, andante::EngineMode::Output);
+  Signal output(kBlock * 2);
+  core.process({}, output.data(), kBlock);
+  CHECK(core.framesRendered() == kBlock, core.framesRendered());
+  CHECK(core.takeInput().samples.empty() && core.glitches() == 0, core.glitches());
 }
 
 TEST("a muted core plays nothing, and a stalled one still stops") {

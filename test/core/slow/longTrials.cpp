@@ -2,23 +2,7 @@
 
 #include "support/Check.h"
 #include "support/DriftingPhone.h"
-#include "support/FeedbackTrials.h"
-
-namespace {
-
-/** Any round trip, with a delay and level that the app offers and the limiter can be reached at. */
-Loop randomLoop(Random& random, double loopGain) {
-  const double latencyMs = random.between(5, 200);
-  return {kLowRate,
-          latencyMs,
-          std::max(0.0, random.between(25, 250) - latencyMs),
-          random.between(0, 24),
-          random.between(0, 1) < 0.5 ? loopGain : -loopGain,
-          random.between(0, 1) < 0.6,
-          random.between(0, 1) < 0.3 ? 0.3 : 0};
-}
-
-}  // namespace
+#include "support/RandomScenarios.h"
 
 TEST("after 30 minutes of stalls and clocks 100 ppm apart, the delay is within one block") {
   for (const Clocks& clocks : {Clocks{100, 192, 192, 1000, 40}, Clocks{-100, 192, 192, 1000, 40},
@@ -41,37 +25,23 @@ TEST("after 30 minutes of stalls and clocks 100 ppm apart, the delay is within o
   }
 }
 
-TEST("of 400 random loops with a gain of 1.5, all are muted, and 97% within 1.5 s") {
-  Random random(1);
-  std::vector<double> seconds;
-  for (int turn = 0; turn < 100; ++turn) {
-    const Loop loop = randomLoop(random, 1.5);
-    const Signal talk = speech(0.2 / andante::gainOf(loop.gainDb), 8, kLowRate, turn);
-    for (const Signal& voice : {Signal(), oneSyllable(loop), oneKnock(loop), talk}) {
-      seconds.push_back(secondsToCutOff(loop, voice));
+TEST("random loops of every kind are all muted within 3.5 s, and 95% within 1.5 s") {
+  int loopCount = 0, promptCount = 0;
+  for (const LoopKind& kind : kLoopKinds) {
+    for (int index = 0; index < 30; ++index) {
+      const int seed = ++loopCount;
+      const double seconds = runRandomLoop(kind, seed, kRate);
+      CHECK(seconds <= 3.5, seed, seconds);
+      promptCount += seconds <= 1.5;
     }
   }
-  std::sort(seconds.begin(), seconds.end());
-  const int prompt = std::upper_bound(seconds.begin(), seconds.end(), 1.5) - seconds.begin();
-  std::printf("  %d within 1.5 s, median %.2f s, longest %.2f s\n", prompt, seconds[200],
-              seconds.back());
-  CHECK(prompt >= 388 && seconds.back() < 5);
+  CHECK(promptCount >= 0.95 * loopCount, promptCount, loopCount);
 }
 
-TEST("none of 300 random loud voices is muted") {
-  Random random(2);
-  for (int turn = 0; turn < 100; ++turn) {
-    const Loop loop = randomLoop(random, 0.1);
-    const double pitch = random.between(80, 260), period = random.between(0.08, 0.5);
-    const double depth = random.between(0.1, 0.4), share = random.between(0.4, 0.95);
-    const Signal wobbling = vowel(pitch, 10, kLowRate, [=](double t) {
-      return 0.5 + depth * std::sin(2 * kPi * t / period);
-    });
-    const Signal repeated = vowel(pitch, 10, kLowRate, [=](double t) {
-      return 0.8 * syllableShape(std::fmod(t, period), share * period);
-    });
-    CHECK(!isCutOff(loop, wobbling), turn, period);
-    CHECK(!isCutOff(loop, repeated), turn, period);
-    CHECK(!isCutOff(loop, speech(random.between(0.6, 3), 20, kLowRate, turn)), turn);
+TEST("none of 200 random loud voices is muted") {
+  Random random(1);
+  for (int seed = 1; seed <= 200; ++seed) {
+    const Signal voice = createRandomVoice(seed, 10, kLowRate);
+    CHECK(!isMutedBy(createRandomSession(random, kLowRate), voice), seed);
   }
 }

@@ -1,3 +1,4 @@
+#include <array>
 #include <atomic>
 #include <thread>
 
@@ -50,18 +51,19 @@ TEST("tapped samples keep their frame numbers while the audio thread races ahead
   }
 }
 
-TEST("the echo, sounds and a stop can all be set while the audio thread runs") {
+TEST("configs, sounds and a stop can all be set while the audio thread runs") {
   EngineCore core(kRate);
   andante::Supervisor supervisor(core);
   AudioThread audio(core);
   core.unmute();
   int64_t lastStart = -1;
-  for (int turn = 0; turn < 500; ++turn) {
-    sendConfig(core, {turn % 300 * 1.0, turn % 12 - 12.0});
-    const Signal sound(1 + turn * 40, 0.1f);
+  for (int index = 0; index < 500; ++index) {
+    sendConfig(core, {index % 300 * 1.0, index % 12 - 12.0, index % 5 * 3 - 6.0, 20, index % 2 == 0,
+                      core.framesRendered() + index});
+    const Signal sound(1 + index * 40, 0.1f);
     const int64_t start = supervisor.play(sound.data(), sound.size());
-    CHECK(start > lastStart && start % kBlock == 0, turn, start);
-    CHECK(!supervisor.fault() && core.glitches() == 0, turn);
+    CHECK(start > lastStart && start % kBlock == 0, index, start);
+    CHECK(!supervisor.fault() && core.glitches() == 0, index);
     lastStart = start;
   }
   supervisor.fadeOut();
@@ -69,12 +71,31 @@ TEST("the echo, sounds and a stop can all be set while the audio thread runs") {
 }
 
 TEST("a mute from a third thread always wins against the unmute") {
-  for (int turn = 0; turn < 200; ++turn) {
+  for (int index = 0; index < 200; ++index) {
     EngineCore core(8000);
     AudioThread audio(core);
     std::thread unplug([&] { core.mute(); });
     core.unmute();
     unplug.join();
-    CHECK(core.isMuted(), turn);
+    CHECK(core.isMuted(), index);
   }
+}
+
+TEST("a triple buffer delivers whole values in order, ending with the last one written") {
+  constexpr int kLastValue = 200000;
+  andante::TripleBuffer<std::array<int, 16>> buffer;
+  std::thread writer([&] {
+    std::array<int, 16> values;
+    for (int value = 1; value <= kLastValue; ++value) {
+      values.fill(value);
+      buffer.write(values);
+    }
+  });
+  for (int previous = 0; previous < kLastValue;) {
+    const auto* values = buffer.read();
+    if (!values) continue;
+    CHECK(values->front() == values->back() && values->front() > previous, values->front());
+    previous = values->front();
+  }
+  writer.join();
 }

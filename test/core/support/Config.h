@@ -1,18 +1,22 @@
 #pragma once
 
-#include <iterator>
+#include <array>
 
 #include "EngineCore.h"
 
 using andante::OutputConfig;
 
-/** Packs `config` as the app does and sends it to `core`. */
+/** As `packOutputConfig` in TypeScript. */
+inline std::array<double, 6> packConfig(const OutputConfig& config) {
+  return {config.bufferMs,
+          config.gainDb,
+          config.pitchSemitones,
+          config.roundTripMs,
+          static_cast<double>(config.isEchoMuted),
+          static_cast<double>(config.tickFrame)};
+}
+
 inline void sendConfig(andante::EngineCore& core, const OutputConfig& config) {
-  const double values[] = {config.bufferMs,
-                           config.gainDb,
-                           config.pitchSemitones,
-                           config.roundTripMs,
-                           static_cast<double>(config.isEchoMuted),
-                           static_cast<double>(config.tickFrame)};
-  core.setOutputConfig(values, std::size(values));
+  const auto values = packConfig(config);
+  core.setOutputConfig(values.data(), values.size());
 }

@@ -22,7 +22,7 @@ struct Clocks {
 };
 
 /**
- * Input and output on clocks of their own, as on Android. The microphone hears a tick twice a
+ * Input and output on clocks of their own, as on Android. The input has an impulse twice a
  * second, and the true time until each one leaves the core is the delay.
  */
 class DriftingPhone : private andante::InputQueue {
@@ -39,7 +39,7 @@ class DriftingPhone : private andante::InputQueue {
       if (now_ >= inputResumes_) deliverInput();
       duplex_.render(output_.data(), clocks_.block);
       for (int i = 0; i < clocks_.block; ++i) {
-        if (output_[i * 2] == kTickLevel) timeTick(now_ + i);
+        if (output_[i * 2] == kImpulseLevel) delays_.push_back(getTimeSinceImpulse(now_ + i));
       }
     }
   }
@@ -47,15 +47,27 @@ class DriftingPhone : private andante::InputQueue {
   void missCallbacks(int count) { now_ += count * clocks_.block; }
   void holdUpInput(double seconds) { inputResumes_ = now_ + seconds * kRate; }
 
-  /** In frames, one for each tick that came through whole. */
+  /** In frames, one for each impulse that reached the output intact. */
   const std::vector<double>& delays() const { return delays_; }
   double delayChange() const { return delays_.back() - delays_.front(); }
+
+  /**
+   * The input's share of a calibration reading, in frames: from the true time of the next impulse
+   * to the time of the frame that the tap gives it.
+   */
+  double measureTapLatency() {
+    core.takeInput();
+    run(0.55);
+    const andante::InputBatch batch = core.takeInput();
+    const int64_t impulseFrame = batch.firstFrame + peakIndex(batch.samples);
+    return getTimeSinceImpulse(now_ - (core.framesRendered() - impulseFrame));
+  }
 
   andante::EngineCore core{kRate};
 
  private:
-  static constexpr int kTickEvery = kRate / 2;
-  static constexpr float kTickLevel = 0.25f;
+  static constexpr int kImpulseInterval = kRate / 2;
+  static constexpr float kImpulseLevel = 0.25f;
 
   double inputSpeed() const { return 1 + clocks_.inputPpm / 1e6; }
   double capturedBy(double time) const { return time * inputSpeed() + clocks_.headStart; }
@@ -66,15 +78,16 @@ class DriftingPhone : private andante::InputQueue {
     delivered_ = std::max(delivered_, bursts * clocks_.inputBurst);
   }
 
-  void timeTick(double time) {
-    delays_.push_back(std::fmod(capturedBy(time), kTickEvery) / inputSpeed());
+  double getTimeSinceImpulse(double time) const {
+    return std::fmod(capturedBy(time), kImpulseInterval) / inputSpeed();
   }
 
   int available() override { return delivered_ - consumed_; }
 
   int read(float* samples, int frames) override {
     const int count = std::min(frames, available());
-    for (int i = 0; i < count; ++i) samples[i] = consumed_++ % kTickEvery == 0 ? kTickLevel : 0;
+    for (int i = 0; i < count; ++i)
+      samples[i] = consumed_++ % kImpulseInterval == 0 ? kImpulseLevel : 0;
     return count;
   }
 

@@ -31,11 +31,26 @@ inline Signal render(EngineCore& core, const Signal& input, int block = kBlock) 
   return ear(renderStereo(core, input, block), 0);
 }
 
+inline double measureEnergy(const Signal& signal) {
+  double energy = 0;
+  for (float sample : signal) energy += sample * sample;
+  return energy;
+}
+
+inline Signal delayBy(const Signal& signal, int frames) {
+  Signal delayed(frames);
+  append(delayed, slice(signal, 0, signal.size() - frames));
+  return delayed;
+}
+
 /** A core whose echo has already faded in, over silence. */
 struct RunningCore : EngineCore {
-  explicit RunningCore(float bufferMs, float gainDb = 0, int rate = kRate) : EngineCore(rate) {
+  RunningCore(const OutputConfig& config, int rate) : EngineCore(rate) {
     unmute();
-    sendConfig(*this, {bufferMs, gainDb});
-    ::render(*this, steady(0, 0.6, rate));
+    sendConfig(*this, config);
+    render(*this, steady(0, 0.52, rate));
   }
+
+  explicit RunningCore(double bufferMs, double gainDb = 0, int rate = kRate)
+      : RunningCore(OutputConfig{bufferMs, gainDb}, rate) {}
 };

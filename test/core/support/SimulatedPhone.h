@@ -1,19 +1,20 @@
 #pragma once
 
-#include <algorithm>
 #include <cmath>
 
 #include "AirPath.h"
 #include "EngineCore.h"
+#include "Microphone.h"
 #include "RingBuffer.h"
 #include "Signals.h"
 
 /** The core between a microphone and an earbud, with a round trip split between the two sides. */
 class SimulatedPhone {
  public:
-  SimulatedPhone(int rate, double latencyMs, Air air, int seed = 1)
+  SimulatedPhone(int rate, double latencyMs, Air air, int seed = 1, MicrophoneLimits limits = {})
       : core(rate),
         air_(air, rate, seed),
+        microphone_(limits, rate),
         input_(andante::framesIn(kBlockMs, rate)),
         output_(input_.size() * andante::kOutputChannels),
         captured_(rate),
@@ -29,7 +30,7 @@ class SimulatedPhone {
     played_.push(output_[position_ * andante::kOutputChannels]);
     const float earbud =
         andante::blend(played_.at(outputFrames_), played_.at(outputFrames_ + 1), fraction_);
-    captured_.push(std::clamp(voice + air_.carry(earbud), -1.0, 1.0));
+    captured_.push(microphone_.process(voice + air_.process(earbud)));
     input_[position_] = captured_.at(inputFrames_);
     if (++position_ == static_cast<int>(input_.size())) {
       core.process({input_.data(), position_}, output_.data(), position_);
@@ -52,6 +53,7 @@ class SimulatedPhone {
   static constexpr double kBlockMs = 4;
 
   AirPath air_;
+  Microphone microphone_;
   Signal input_;
   Signal output_;
   andante::RingBuffer captured_;

@@ -43,3 +43,27 @@ inline Signal speech(double peak, double seconds, int rate, int seed) {
 inline double knock(double t) {
   return t < 0 ? 0 : std::exp(-60 * t) * std::sin(2 * kPi * 900 * t);
 }
+
+inline Signal createProlongation(double pitch, double peak, double seconds, int rate) {
+  return vowel(pitch, seconds, rate, [=](double) { return peak; });
+}
+
+/** One loud syllable, repeated every `period` seconds. */
+inline Signal createRepetition(double pitch, double period, double seconds, int rate) {
+  return vowel(pitch, seconds, rate,
+               [=](double t) { return 0.8 * syllableShape(std::fmod(t, period), 0.7 * period); });
+}
+
+/** A loud vowel whose level oscillates every `period` seconds. */
+inline Signal createTremor(double pitch, double period, double seconds, int rate) {
+  return vowel(pitch, seconds, rate,
+               [=](double t) { return 0.5 + 0.3 * std::sin(2 * kPi * t / period); });
+}
+
+/** Exactly periodic, with harmonics that fall by 12 dB an octave. */
+inline Signal createHum(double pitch, double peak, double seconds, int rate) {
+  return sampled(seconds, rate, [=](double t) {
+    const double phase = 2 * std::fmod(pitch * t, 1) - 1;
+    return peak * (1.5 * phase * phase - 0.5);
+  });
+}
