@@ -38,7 +38,7 @@ int main() {
   for (const Test& test : tests()) {
     failuresInTest = 0;
     test.body();
-    std::printf("%s %s\n", failuresInTest > 0 ? "FAILED" : "ok", test.name);
+    std::printf("%s %s\n", failuresInTest > 0 ? "not ok" : "ok", test.name);
     std::fflush(stdout);
     anyFailed |= failuresInTest > 0;
   }
