@@ -30,11 +30,11 @@ beforeEach(() => {
 
 const latestId = () => native.open.mock.lastCall[0];
 
-const sendFault = (fault, openingId = latestId()) =>
-  native.emit('onEngineFault', { openingId, fault });
+const sendFault = (fault, streamId = latestId()) =>
+  native.emit('onEngineFault', { streamId, fault });
 
 function sendBatch(changes) {
-  const stamps = { openingId: latestId(), firstFrame: 0, sampleRate: 48000, glitches: 0 };
+  const stamps = { streamId: latestId(), firstFrame: 0, sampleRate: 48000, glitches: 0 };
   native.emit('onInputBatch', { ...stamps, bytes: new Uint8Array(SOUND.buffer), ...changes });
 }
 
@@ -198,7 +198,7 @@ describe('an earlier opening', () => {
   test('cannot answer for a later one, feed it or end it', async () => {
     const earlier = await openAndFlow();
     const sendStaleEvents = () => {
-      sendBatch({ openingId: earlier });
+      sendBatch({ streamId: earlier });
       sendFault('route', earlier);
     };
 

@@ -30,22 +30,22 @@ export class HostModule extends ExpoEmitter {
     Object.assign(this, { program, sampleRate, latencyMs });
   }
 
-  async open(openingId) {
+  async open(streamId) {
     this.host?.end();
     const host = (this.host = startHost(this.program));
     const { sampleRate, latencyMs } = this;
     const { gain = 0, bandLimited = false, roomEcho = 0, noiseRms = 0 } = this.air;
-    const seed = Math.round(latencyMs * 100) + openingId;
+    const seed = Math.round(latencyMs * 100) + streamId;
     await host.ask(sampleRate, latencyMs, gain, Number(bandLimited), roomEcho, noiseRms, seed);
-    void this.sendBatches(host, openingId);
+    void this.sendBatches(host, streamId);
   }
 
-  async sendBatches(host, openingId) {
+  async sendBatches(host, streamId) {
     const { sampleRate } = this;
     while (host === this.host) {
       const { hex, ...stamps } = await host.ask('run', sampleRate / BATCHES_PER_SECOND);
       const bytes = new Uint8Array(Buffer.from(hex, 'hex'));
-      this.emit('onInputBatch', { openingId, bytes, sampleRate, ...stamps });
+      this.emit('onInputBatch', { streamId, bytes, sampleRate, ...stamps });
     }
   }
 
