@@ -1,262 +1,283 @@
-import { setImmediate as settle } from 'node:timers/promises';
+import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { ExpoEmitter, loadAdapter } from '../core/bridge/loadAdapter';
+import { DEFAULT_OUTPUT_CONFIG, packOutputConfig } from '@/lib/audio/outputConfig';
 
+import { createFakeModule } from '../core/bridge/fakeModule';
+import { loadAdapter } from '../core/bridge/loadAdapter';
+
+const MODES = ['duplex', 'input', 'output'];
 const FAULTS = ['route', 'interrupted', 'background', 'feedback', 'failed'];
-const WIRED = { output: 'wired', input: 'external', outputName: 'Headphones' };
-const ECHO = { bufferMs: 55, gainDb: 6 };
-const SOUND = Float32Array.of(0.25, -0.5);
-const broken = new Error('broken');
+const OPTIONS = { mode: 'duplex', useBuiltInMicrophone: false, allowMmap: true };
+const CONFIG = { ...DEFAULT_OUTPUT_CONFIG, bufferMs: 55.5, gainDb: 6, tickFrame: 2 ** 31 + 1 };
+const POSITION = { frame: 1600, sampleRate: 48000, outputLatencyMs: 12.5 };
+const SAMPLES = Float32Array.of(0.25, -0.5);
+const nativeError = new Error('The native call failed');
 
 let native;
 let engine;
 let onFault;
 let onInput;
+let onPosition;
 
 beforeEach(() => {
-  native = Object.assign(new ExpoEmitter(), {
-    getRoute: jest.fn(async () => WIRED),
-    open: jest.fn(async () => {}),
-    close: jest.fn(async () => {}),
-    setEcho: jest.fn(async () => {}),
-    play: jest.fn(async () => 960),
-  });
+  native = createFakeModule();
   engine = loadAdapter(native);
-  onFault = jest.fn();
-  onInput = jest.fn();
+  [onFault, onInput, onPosition] = [jest.fn(), jest.fn(), jest.fn()];
   engine.onFault(onFault);
   engine.onInput(onInput);
+  engine.onPosition(onPosition);
 });
 
-const latestId = () => native.open.mock.lastCall[0];
+const getLatestStreamId = () => native.open.mock.lastCall[0];
 
-const sendFault = (fault, streamId = latestId()) =>
-  native.emit('onEngineFault', { streamId, fault });
+const sendEvent = (name, body) => native.emit(name, { streamId: getLatestStreamId(), ...body });
+const sendPosition = (overrides) => sendEvent('onStreamPosition', { ...POSITION, ...overrides });
+const sendFault = (fault, overrides) => sendEvent('onEngineFault', { fault, ...overrides });
 
-function sendBatch(changes) {
-  const stamps = { streamId: latestId(), firstFrame: 0, sampleRate: 48000, glitches: 0 };
-  native.emit('onInputBatch', { ...stamps, bytes: new Uint8Array(SOUND.buffer), ...changes });
+function sendBatch(overrides) {
+  const metadata = { firstFrame: 0, sampleRate: 48000, glitches: 0 };
+  sendEvent('onInputBatch', { ...metadata, bytes: new Uint8Array(SAMPLES.buffer), ...overrides });
 }
 
-async function openAndFlow() {
-  const opening = engine.open('duplex');
-  sendBatch();
-  await opening;
-  onInput.mockClear();
-  return latestId();
+function sendEveryEvent(streamId = getLatestStreamId()) {
+  sendPosition({ streamId });
+  sendBatch({ streamId });
+  sendFault('route', { streamId });
 }
 
-function holdNextCall(call) {
-  const held = {};
-  call.mockReturnValueOnce(
-    new Promise((resolve, reject) => Object.assign(held, { resolve, reject })),
+const getListenerCalls = () => [onPosition, onInput, onFault].flatMap(({ mock }) => mock.calls);
+
+async function openStream(mode = 'duplex') {
+  const result = engine.open({ ...OPTIONS, mode });
+  sendPosition();
+  await result;
+  onPosition.mockClear();
+  return getLatestStreamId();
+}
+
+function deferNextCall(nativeFunction) {
+  const deferred = {};
+  nativeFunction.mockReturnValueOnce(
+    new Promise((resolve, reject) => Object.assign(deferred, { resolve, reject })),
   );
-  return held;
+  return deferred;
 }
 
-const outcomeSoFar = (promise) => Promise.race([promise, settle('waiting')]);
+const peekResult = (promise) => Promise.race([promise, flushPromises('pending')]);
 
-describe('opening', () => {
+test.each([true, false])('supportsMmap is the native constant: %s', (supportsMmap) => {
+  expect(loadAdapter(createFakeModule({ supportsMmap })).supportsMmap).toBe(supportsMmap);
+});
+
+describe('open', () => {
   test.each([
-    ['duplex', true],
-    ['listen', false],
-  ])('as %s resolves only once audio flows, with its sample rate', async (mode, duplex) => {
-    const opening = engine.open(mode);
-    expect(native.open).toHaveBeenCalledWith(expect.any(Number), duplex);
-    expect(await outcomeSoFar(opening)).toBe('waiting');
+    ['duplex', true, false],
+    ['input', false, true],
+    ['output', false, false],
+  ])('passes on %s, useBuiltInMicrophone %s and allowMmap %s', (...options) => {
+    const [mode, useBuiltInMicrophone, allowMmap] = options;
+    void engine.open({ mode, useBuiltInMicrophone, allowMmap });
 
-    sendBatch({ sampleRate: 44100 });
-    expect(await opening).toEqual({ opened: true, sampleRate: 44100 });
-    expect(onInput).toHaveBeenCalledTimes(1);
+    expect(native.open).toHaveBeenCalledWith(expect.any(Number), ...options);
   });
 
-  test.each(FAULTS)('is refused by an early "%s", which raises no fault', async (fault) => {
-    const opening = engine.open('duplex');
+  test.each(MODES)('resolves at the first position in %s mode', async (mode) => {
+    const result = engine.open({ ...OPTIONS, mode });
+    expect(await peekResult(result)).toBe('pending');
+
+    sendPosition({ sampleRate: 44100 });
+    expect(await result).toEqual({ opened: true, sampleRate: 44100 });
+  });
+
+  test('resolves after listeners have received the first position', async () => {
+    const callsAtResolution = engine.open(OPTIONS).then(getListenerCalls);
+    sendPosition();
+
+    expect(await callsAtResolution).toEqual([[POSITION]]);
+  });
+
+  test.each(FAULTS)('returns an early "%s" fault instead of emitting it', async (fault) => {
+    const result = engine.open(OPTIONS);
     sendFault(fault);
 
-    expect(await opening).toEqual({ opened: false, fault });
+    expect(await result).toEqual({ opened: false, fault });
     expect(onFault).not.toHaveBeenCalled();
   });
 
-  test('fails, and releases the microphone, where the native call rejects', async () => {
-    native.open.mockRejectedValueOnce(broken);
+  test('fails and closes the stream if the native call rejects', async () => {
+    native.open.mockRejectedValueOnce(nativeError);
 
-    expect(await engine.open('duplex')).toEqual({ opened: false, fault: 'failed' });
+    expect(await engine.open(OPTIONS)).toEqual({ opened: false, fault: 'failed' });
     expect(native.close).toHaveBeenCalledTimes(1);
   });
 
-  test.each([
-    ['a close', () => engine.close()],
-    ['another opening', () => engine.open('listen')],
-  ])('is interrupted by %s', async (_, overtake) => {
-    const opening = engine.open('duplex');
-    void overtake();
+  test.each(['close', 'open'])('is interrupted by a later %s while pending', async (method) => {
+    const result = engine.open(OPTIONS);
+    void engine[method](OPTIONS);
 
-    expect(await opening).toEqual({ opened: false, fault: 'interrupted' });
+    expect(await result).toEqual({ opened: false, fault: 'interrupted' });
   });
 });
 
-describe('while open', () => {
-  beforeEach(openAndFlow);
+describe('setOutputConfig', () => {
+  test.each(['duplex', 'output'])('sends the packed bytes at once in %s mode', async (mode) => {
+    await openStream(mode);
+    engine.setOutputConfig(CONFIG);
 
-  test('bytes arrive as samples, with their stamps', () => {
+    const expectedBytes = new Uint8Array(packOutputConfig(CONFIG).buffer);
+    expect(native.setOutputConfig.mock.calls).toEqual([[expectedBytes]]);
+  });
+
+  test('does not wait for an earlier call to resolve', async () => {
+    await openStream('output');
+    deferNextCall(native.setOutputConfig);
+    engine.setOutputConfig(CONFIG);
+    engine.setOutputConfig({ ...CONFIG, tickFrame: 96000 });
+
+    expect(native.setOutputConfig).toHaveBeenCalledTimes(2);
+  });
+
+  test('is ignored in input mode', async () => {
+    await openStream('input');
+    engine.setOutputConfig(CONFIG);
+
+    expect(native.setOutputConfig).not.toHaveBeenCalled();
+  });
+});
+
+describe('an open stream', () => {
+  beforeEach(() => openStream());
+
+  test('emits input bytes as samples with their metadata', () => {
     const bytes = new Uint8Array(Float32Array.of(9, 0.25, -0.5, 9).buffer, 4, 8);
     sendBatch({ bytes, firstFrame: 1600, glitches: 2 });
 
     expect(onInput.mock.calls).toEqual([
-      [{ samples: SOUND, firstFrame: 1600, sampleRate: 48000, glitches: 2 }],
+      [{ samples: SAMPLES, firstFrame: 1600, sampleRate: 48000, glitches: 2 }],
     ]);
   });
 
-  test('a sound leaves as its own bytes alone, and gives its first frame', async () => {
-    expect(await engine.play(Float32Array.of(9, 0.25, -0.5, 9).subarray(1, 3))).toBe(960);
-    expect([...native.play.mock.lastCall[0]]).toEqual([...new Uint8Array(SOUND.buffer)]);
+  test('plays only the bytes of a subarray', async () => {
+    await engine.play(Float32Array.of(9, 0.25, -0.5, 9).subarray(1, 3));
+
+    expect([...native.play.mock.lastCall[0]]).toEqual([...new Uint8Array(SAMPLES.buffer)]);
   });
 
-  test('a sound that could not begin gives null', async () => {
-    native.play.mockResolvedValueOnce(null);
+  test.each([960, null])('resolves play with the native start frame %s', async (frame) => {
+    native.play.mockResolvedValueOnce(frame);
 
-    expect(await engine.play(SOUND)).toBeNull();
+    expect(await engine.play(SAMPLES)).toBe(frame);
   });
 
-  test.each(FAULTS)('"%s" is raised once, and nothing reopens', async (fault) => {
+  test.each(FAULTS)('emits a "%s" fault as its last event', (fault) => {
     sendFault(fault);
-    sendFault('failed');
-    sendBatch();
-    await settle();
+    sendEveryEvent();
 
-    expect(onFault.mock.calls).toEqual([[fault]]);
-    expect(onInput).not.toHaveBeenCalled();
-    expect(native.open).toHaveBeenCalledTimes(1);
+    expect(getListenerCalls()).toEqual([[fault]]);
   });
 
   test.each([
-    ['setEcho', ECHO, undefined],
-    ['play', SOUND, null],
-  ])('a rejected %s closes the engine and raises a failure', async (call, argument, result) => {
-    native[call].mockRejectedValueOnce(broken);
-    expect(await engine[call](argument)).toBe(result);
-    await settle();
+    ['setOutputConfig', CONFIG],
+    ['play', SAMPLES],
+  ])('closes with a "failed" fault if the native %s rejects', async (method, argument) => {
+    native[method].mockRejectedValueOnce(nativeError);
+    await engine[method](argument);
+    await flushPromises();
 
     expect(native.close).toHaveBeenCalledTimes(1);
     expect(onFault.mock.calls).toEqual([['failed']]);
   });
 
-  test('a listener that has left hears nothing', () => {
+  test.each(['onPosition', 'onInput', 'onFault'])('skips a removed %s listener', (event) => {
     const listener = jest.fn();
-    [engine.onInput, engine.onFault, engine.onRouteChange].forEach((on) => on(listener)());
-    sendBatch();
-    sendFault('route');
-    native.emit('onRoute', WIRED);
+    const unsubscribe = engine[event](listener);
+    unsubscribe();
+    sendEveryEvent();
 
     expect(listener).not.toHaveBeenCalled();
   });
 });
 
-describe('closing', () => {
-  test('can be repeated, and never rejects', async () => {
-    await openAndFlow();
-    native.close.mockRejectedValueOnce(broken);
+describe('close', () => {
+  beforeEach(() => openStream());
 
-    expect(await Promise.all([engine.close(), engine.close()])).toEqual([undefined, undefined]);
-    expect(onFault).not.toHaveBeenCalled();
+  test('resolves even if the native call rejects', async () => {
+    native.close.mockRejectedValueOnce(nativeError);
+
+    await expect(engine.close()).resolves.toBeUndefined();
   });
 
-  test('ends batches, faults and calls at once, while the sound is still fading', async () => {
-    await openAndFlow();
-    const fade = holdNextCall(native.close);
-    const closing = engine.close();
-    sendBatch();
-    sendFault('route');
-    engine.setEcho(ECHO);
+  test('stays pending during the native fade-out', async () => {
+    deferNextCall(native.close);
 
-    expect(await engine.play(SOUND)).toBeNull();
-    for (const silent of [onInput, onFault, native.setEcho, native.play]) {
-      expect(silent).not.toHaveBeenCalled();
-    }
-    expect(await outcomeSoFar(closing)).toBe('waiting');
-    fade.resolve();
-    await closing;
+    expect(await peekResult(engine.close())).toBe('pending');
+  });
+
+  test('drops the events that arrive during the fade-out', () => {
+    void engine.close();
+    sendEveryEvent();
+
+    expect(getListenerCalls()).toEqual([]);
+  });
+
+  test.each([
+    ['setOutputConfig', CONFIG],
+    ['play', SAMPLES],
+  ])('drops a %s call made during the fade-out', (method, argument) => {
+    void engine.close();
+    void engine[method](argument);
+
+    expect(native[method]).not.toHaveBeenCalled();
   });
 });
 
-test('calls reach the native queue in the order made, with none awaited', () => {
-  void engine.open('duplex');
-  engine.setEcho(ECHO);
-  void engine.play(SOUND);
+test('calls reach the native module in order without being awaited', () => {
+  void engine.open(OPTIONS);
+  engine.setOutputConfig(CONFIG);
+  void engine.play(SAMPLES);
   void engine.close();
-  void engine.open('listen');
 
-  const calls = ['open', 'setEcho', 'play', 'close']
-    .flatMap((name) => native[name].mock.invocationCallOrder.map((turn) => ({ name, turn })))
-    .sort((a, b) => a.turn - b.turn);
-  expect(calls.map(({ name }) => name)).toEqual(['open', 'setEcho', 'play', 'close', 'open']);
-  expect(native.setEcho).toHaveBeenCalledWith(55, 6);
+  const nativeFunctions = [native.open, native.setOutputConfig, native.play, native.close];
+  const callOrder = nativeFunctions.flatMap(({ mock }) => mock.invocationCallOrder);
+  expect(callOrder.map((index) => index - callOrder[0])).toEqual([0, 1, 2, 3]);
 });
 
-describe('an earlier opening', () => {
-  test('cannot answer for a later one, feed it or end it', async () => {
-    const earlier = await openAndFlow();
-    const sendStaleEvents = () => {
-      sendBatch({ streamId: earlier });
-      sendFault('route', earlier);
-    };
+describe('a replaced stream', () => {
+  test('does not settle the next open', async () => {
+    const staleId = await openStream();
+    const result = engine.open(OPTIONS);
+    sendEveryEvent(staleId);
 
-    const later = engine.open('listen');
-    sendStaleEvents();
-    expect(await outcomeSoFar(later)).toBe('waiting');
-
-    sendBatch({ sampleRate: 16000 });
-    sendStaleEvents();
-    expect(await later).toEqual({ opened: true, sampleRate: 16000 });
-    expect(onInput).toHaveBeenCalledTimes(1);
-    expect(onFault).not.toHaveBeenCalled();
+    expect(await peekResult(result)).toBe('pending');
   });
 
-  test('gives no frame on its old clock', async () => {
-    await openAndFlow();
-    const start = holdNextCall(native.play);
-    const playing = engine.play(SOUND);
-    await openAndFlow();
-    start.resolve(960);
+  test('emits no events', async () => {
+    const staleId = await openStream();
+    await openStream();
+    sendEveryEvent(staleId);
 
-    expect(await playing).toBeNull();
+    expect(getListenerCalls()).toEqual([]);
   });
 
-  test('does not close a later one when its call is rejected late', async () => {
-    await openAndFlow();
-    const change = holdNextCall(native.setEcho);
-    engine.setEcho(ECHO);
-    await openAndFlow();
-    change.reject(broken);
-    await settle();
+  test('resolves its pending play with null', async () => {
+    await openStream();
+    const nativePlay = deferNextCall(native.play);
+    const startFrame = engine.play(SAMPLES);
+    await openStream();
+    nativePlay.resolve(960);
+
+    expect(await startFrame).toBeNull();
+  });
+
+  test('does not abort the next stream when one of its calls rejects', async () => {
+    await openStream();
+    const nativeCall = deferNextCall(native.setOutputConfig);
+    engine.setOutputConfig(CONFIG);
+    await openStream();
+    nativeCall.reject(nativeError);
+    await flushPromises();
 
     expect(native.close).not.toHaveBeenCalled();
     expect(onFault).not.toHaveBeenCalled();
-  });
-});
-
-describe('the route', () => {
-  test('is announced only when it differs from the last one seen', async () => {
-    expect(await engine.getRoute()).toEqual(WIRED);
-    const onRoute = jest.fn();
-    engine.onRouteChange(onRoute);
-    const phoneMicrophone = { ...WIRED, input: 'built-in' };
-    for (const route of [WIRED, phoneMicrophone, phoneMicrophone, WIRED]) {
-      native.emit('onRoute', { ...route });
-    }
-
-    expect(onRoute.mock.calls).toEqual([[phoneMicrophone], [WIRED]]);
-  });
-
-  test('is not invented where it cannot be read, and is announced again afterwards', async () => {
-    await engine.getRoute();
-    native.getRoute.mockRejectedValueOnce(broken);
-    await expect(engine.getRoute()).rejects.toBe(broken);
-
-    const onRoute = jest.fn();
-    engine.onRouteChange(onRoute);
-    native.emit('onRoute', WIRED);
-    expect(onRoute).toHaveBeenCalledWith(WIRED);
   });
 });

@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 import { compile } from '../compile';
 import { ExpoEmitter } from './loadAdapter';
 
-const BATCHES_PER_SECOND = 30;
+const POLL_INTERVAL_SEC = 1 / 30;
 
 export const compileHost = () => compile('host', ['test/core/bridge/host.cpp'], ['-O1']);
 
@@ -12,18 +12,18 @@ function startHost(program) {
   const child = spawn(program, { stdio: ['pipe', 'pipe', 'inherit'] });
   const lines = createInterface({ input: child.stdout })[Symbol.asyncIterator]();
   return {
-    async ask(...words) {
-      child.stdin.write(`${words.join(' ')}\n`);
+    async sendCommand(...tokens) {
+      child.stdin.write(`${tokens.join(' ')}\n`);
       return JSON.parse((await lines.next()).value);
     },
-    end: () => child.stdin.end(),
+    stop: () => child.stdin.end(),
   };
 }
 
-/** Takes the place of the Kotlin or Swift shell, and runs the real core as fast as it will go. */
+/** A fake native module that runs the real core in `host.cpp`. Audio moves in `advanceTime`. */
 export class HostModule extends ExpoEmitter {
-  /** What the microphone hears of the earbud, from the next opening on. */
-  air = {};
+  /** The path from earbud to microphone, applied at the next `open`. */
+  acousticPath = {};
 
   constructor(program, sampleRate, latencyMs) {
     super();
@@ -31,39 +31,42 @@ export class HostModule extends ExpoEmitter {
   }
 
   async open(streamId) {
-    this.host?.end();
-    const host = (this.host = startHost(this.program));
-    const { sampleRate, latencyMs } = this;
-    const { gain = 0, bandLimited = false, roomEcho = 0, noiseRms = 0 } = this.air;
-    const seed = Math.round(latencyMs * 100) + streamId;
-    await host.ask(sampleRate, latencyMs, gain, Number(bandLimited), roomEcho, noiseRms, seed);
-    void this.sendBatches(host, streamId);
-  }
-
-  async sendBatches(host, streamId) {
-    const { sampleRate } = this;
-    while (host === this.host) {
-      const { hex, ...stamps } = await host.ask('run', sampleRate / BATCHES_PER_SECOND);
-      const bytes = new Uint8Array(Buffer.from(hex, 'hex'));
-      this.emit('onInputBatch', { streamId, bytes, sampleRate, ...stamps });
-    }
+    this.host?.stop();
+    this.host = startHost(this.program);
+    this.streamId = streamId;
+    const { gain = 0, bandLimited = false, roomEcho = 0, noiseRms = 0 } = this.acousticPath;
+    const path = [gain, Number(bandLimited), roomEcho, noiseRms];
+    const seed = Math.round(this.latencyMs * 100) + streamId;
+    await this.host.sendCommand(this.sampleRate, this.latencyMs, ...path, seed);
+    await this.advanceTime(POLL_INTERVAL_SEC);
   }
 
   async close() {
-    this.host?.end();
+    this.host?.stop();
     this.host = undefined;
   }
 
-  setEcho(bufferMs, gainDb) {
-    return this.host.ask('setEcho', bufferMs, gainDb);
+  setOutputConfig(bytes) {
+    const values = new Float64Array(bytes.slice().buffer);
+    return this.host.sendCommand('setOutputConfig', values.length, values.join(' '));
   }
 
   play(bytes) {
     const samples = new Float32Array(bytes.slice().buffer);
-    return this.host.ask('play', samples.length, ...samples);
+    return this.host.sendCommand('playSound', samples.length, samples.join(' '));
   }
 
-  heardDelayMs() {
-    return this.host.ask('timeEcho');
+  /** Runs the core for `durationSec`, at most 1, then emits one position and one input batch. */
+  async advanceTime(durationSec) {
+    const { streamId, sampleRate } = this;
+    const frameCount = Math.round(durationSec * sampleRate);
+    const { hex, frame, ...metadata } = await this.host.sendCommand('advanceFrames', frameCount);
+    const bytes = new Uint8Array(Buffer.from(hex, 'hex'));
+    this.emit('onStreamPosition', { streamId, frame, sampleRate, outputLatencyMs: 0 });
+    this.emit('onInputBatch', { streamId, bytes, sampleRate, ...metadata });
+  }
+
+  measureEchoDelayMs() {
+    return this.host.sendCommand('measureEchoDelay');
   }
 }

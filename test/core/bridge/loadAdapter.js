@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 
-/** Expo's emitters hand back a subscription, where Node's hand back themselves. */
+/** As in Expo, `addListener` returns a subscription. Node's returns the emitter. */
 export class ExpoEmitter extends EventEmitter {
   addListener(name, listener) {
     this.on(name, listener);
@@ -8,7 +8,7 @@ export class ExpoEmitter extends EventEmitter {
   }
 }
 
-/** A fresh copy of the app's own adapter, over the given native module. */
+/** Returns a new instance of the real adapter, with `native` as its native module. */
 export function loadAdapter(native) {
   jest.resetModules();
   jest.doMock('expo', () => ({ EventEmitter: ExpoEmitter, requireNativeModule: () => native }));
