@@ -31,7 +31,7 @@ function launch() {
       return paid();
     }),
     getPurchases: jest.fn(async () => account),
-    syncAccount: jest.fn(async () => {}),
+    syncAccount: jest.fn(async () => 'synced'),
     finish: jest.fn(async (token) => {
       account = account.map((each) => (each.token === token ? { ...each, finished: true } : each));
     }),
@@ -132,6 +132,13 @@ describe('restoring', () => {
 
   test('finds nothing on an account that owns nothing', async () => {
     expect(await launch().billing.restore()).toEqual([]);
+  });
+
+  test('resolves `cancelled` when the sign-in is dismissed', async () => {
+    const { billing, store } = launch();
+    store.syncAccount.mockResolvedValue('cancelled');
+
+    expect(await billing.restore()).toBe('cancelled');
   });
 
   test.each(['getPurchases', 'syncAccount'])('is unavailable where %s fails', async (call) => {

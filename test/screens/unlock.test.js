@@ -7,7 +7,7 @@ import { sessionOn } from '../support/sessions';
 const UNREACHABLE = 'Store not reachable, try later';
 const isUnlocked = () => mockStorage.data('entitlement')?.unlocked === true;
 
-async function ask(name, state, path = 'unlock') {
+async function launchAndPress(name, state, path = 'unlock') {
   const app = await launch(path, state);
   await advanceTime(500);
   await press(name);
@@ -28,18 +28,43 @@ test('a purchase goes on to the item that was tapped, and its token is kept apar
 });
 
 test('a link to a locked text opens Unlock, then the text', async () => {
-  await ask(/^Buy/, {}, 'read/table-for-saturday');
+  await launchAndPress(/^Buy/, {}, 'read/table-for-saturday');
   expect(screen.getByRole('heading', { name: 'A table for Saturday' })).toBeOnTheScreen();
 });
 
 test('a pending purchase disables nothing, and unlocks when approved', async () => {
-  const app = await ask(/^Buy/, { storeScript: 'pending' });
+  const app = await launchAndPress(/^Buy/, { storeScript: 'pending' });
   expect(screen.getByText('Waiting for approval')).toBeOnTheScreen();
   expect(button(/^Buy/)).toBeEnabled();
   expect(isUnlocked()).toBe(false);
   await press('Close');
   await app.runInAct(app.services.billing.approve);
   expect(isUnlocked()).toBe(true);
+});
+
+describe('"Waiting for approval" is still shown', () => {
+  test('after a Restore that finds nothing', async () => {
+    await launchAndPress(/^Buy/, { storeScript: 'pending' });
+    await press('Restore');
+    await advanceTime(500);
+    expect(screen.getByText('Waiting for approval')).toBeOnTheScreen();
+  });
+
+  test('when Unlock is opened again', async () => {
+    const app = await launchAndPress(/^Buy/, { storeScript: 'pending' });
+    await press('Close');
+    await app.follow('andante://unlock');
+    expect(screen.getByText('Waiting for approval')).toBeOnTheScreen();
+  });
+});
+
+test('a pending result that arrives after the timeout replaces "Store not reachable"', async () => {
+  const app = await launch('unlock', { storeScript: 'pending' });
+  await advanceTime(500);
+  await app.set({ storeDelayMs: 12000 });
+  await press(/^Buy/);
+  await advanceTime(12500);
+  expect(screen.getByText('Waiting for approval')).toBeOnTheScreen();
 });
 
 test('a payment just before a kill unlocks at the next launch, and is greeted once', async () => {
@@ -52,14 +77,14 @@ test('a payment just before a kill unlocks at the next launch, and is greeted on
 });
 
 test('a cancelled purchase changes nothing', async () => {
-  await ask(/^Buy/, { storeScript: 'cancelled' });
+  await launchAndPress(/^Buy/, { storeScript: 'cancelled' });
   expect(button(/^Buy/)).toBeEnabled();
   expect(screen.queryByText(UNREACHABLE)).toBeNull();
   expect(mockStorage.values.size).toBe(0);
 });
 
 test('with no price there is no Buy, but Retry and Restore', async () => {
-  const app = await ask('Restore', { storeScript: 'unavailable' });
+  const app = await launchAndPress('Restore', { storeScript: 'unavailable' });
   expect(screen.getByText(UNREACHABLE)).toBeOnTheScreen();
   expect(button('Buy')).toBeDisabled();
   await app.set({ storeScript: 'purchased' });
@@ -69,7 +94,7 @@ test('with no price there is no Buy, but Retry and Restore', async () => {
   expect(screen.queryByText(UNREACHABLE)).toBeNull();
 });
 
-test('a price that never comes is given up on', async () => {
+test('a price request times out after 10 s', async () => {
   await launch('unlock', { storeDelayMs: 60000 });
   await advanceTime(10000);
   expect(screen.getByText(UNREACHABLE)).toBeOnTheScreen();
@@ -78,7 +103,7 @@ test('a price that never comes is given up on', async () => {
 test.each([/^Buy/, 'Restore'])(
   'a slow %s times out, and its late success unlocks',
   async (name) => {
-    await ask(name, { storeScript: 'slow', ownsUnlock: name === 'Restore' });
+    await launchAndPress(name, { storeScript: 'slow', ownsUnlock: name === 'Restore' });
     await advanceTime(9000);
     expect(screen.queryByText(UNREACHABLE)).toBeNull();
     await advanceTime(1000);
@@ -89,14 +114,28 @@ test.each([/^Buy/, 'Restore'])(
   },
 );
 
-test('the limit does not run under the store’s own sheet', async () => {
-  const app = await ask(/^Buy/, { storeScript: 'slow' });
+test('the timeout does not run under the store’s own sheet', async () => {
+  const app = await launchAndPress(/^Buy/, { storeScript: 'slow' });
   await app.set({ appLifecycle: 'background' });
   await advanceTime(12000);
   await app.set({ appLifecycle: 'active' });
   await advanceTime(1000);
   expect(button(/^Buy/)).toBeBusy();
   expect(screen.queryByText(UNREACHABLE)).toBeNull();
+});
+
+test('the timeout is 60 s after the store’s sheet closes, whatever elapsed before it', async () => {
+  const app = await launch('unlock');
+  await advanceTime(500);
+  await app.set({ storeDelayMs: 120000 });
+  await press(/^Buy/);
+  await advanceTime(6000);
+  await app.set({ appLifecycle: 'inactive' });
+  await app.set({ appLifecycle: 'active' });
+  await advanceTime(59000);
+  expect(screen.queryByText(UNREACHABLE)).toBeNull();
+  await advanceTime(1000);
+  expect(screen.getByText(UNREACHABLE)).toBeOnTheScreen();
 });
 
 test('buying what is already owned is a success, even if the token cannot be kept', async () => {
@@ -110,7 +149,7 @@ test('buying what is already owned is a success, even if the token cannot be kep
 });
 
 test('a Restore that finds nothing says so', async () => {
-  await ask('Restore', {}, 'settings');
+  await launchAndPress('Restore', {}, 'settings');
   expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
 });
 
