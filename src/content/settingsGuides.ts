@@ -3,16 +3,16 @@ import { PLATFORM_NAMES } from './platformNames';
 
 export const SUPPORT_GUIDE: Guide = [
   {
-    heading: 'If your speech changes suddenly',
-    text: 'A sudden new change in your speech needs urgent medical care. Call your local emergency number.',
-  },
-  {
     heading: 'Other people who stutter',
-    text: 'STAMMA, in the UK, has a helpline and lists local and online groups. The National Stuttering Association runs groups across the United States. The Stuttering Foundation has free information and lists therapists in many countries.\n\nAndante is not connected with any of them.',
+    text: 'STAMMA, in the UK, has a helpline and lists local and online groups. The National Stuttering Association runs groups across the United States. The Stuttering Foundation has free information and lists therapists in many countries. Andante is not connected with any of them.',
   },
   {
     heading: 'A therapist',
     text: 'A speech and language therapist can help you choose what to practise, and how to bring it into everyday talking. Ask your doctor for one with experience of stuttering.',
+  },
+  {
+    heading: 'If your speech changes suddenly',
+    text: 'Stuttering varies from day to day. But a sudden new change in speech, such as slurring or a stutter that you never had, needs urgent medical care. Call your local emergency number.',
   },
 ];
 

@@ -48,7 +48,7 @@ export function SettingsScreen() {
               <GuideRow
                 icon="people-outline"
                 title="Finding support"
-                detail="Groups, therapists and urgent care"
+                detail="Groups and therapists"
                 guide={SUPPORT_GUIDE}
               />
               <GuideRow

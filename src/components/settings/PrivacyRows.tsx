@@ -22,7 +22,7 @@ export function PrivacyRows() {
       <GuideRow
         icon="shield-checkmark-outline"
         title="Privacy policy"
-        detail="Your voice is never recorded, and nothing is sent"
+        detail="Your voice is never recorded"
         guide={PRIVACY_POLICY}
       />
       {policyUrl ? (
