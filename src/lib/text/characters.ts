@@ -6,6 +6,8 @@ export const APOSTROPHES = /['’‘ʼʻ`´′]/g;
 
 export const hasAlphanumeric = (text: string) => ALPHANUMERIC.test(text);
 
+export const isAsciiWord = (text: string) => /^[A-Za-z]+$/.test(text);
+
 export const startsWithUpperCase = (text: string) =>
   text.charAt(0) !== text.charAt(0).toLowerCase();
 

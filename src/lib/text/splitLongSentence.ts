@@ -8,7 +8,7 @@ const MAX_PART_LENGTH = 70;
 /** Costs of ending a part at each kind of position. The split with the lowest total is chosen. */
 const BREAK_COSTS = { clauseMark: 1, conjunction: 1.4, preposition: 2, word: 2.6, phrase: 3.4 };
 /** Cost of an empty part. It falls with the square of the unused length, which balances parts. */
-const UNUSED_LENGTH_COST = 2.5;
+const UNUSED_LENGTH_COST = 4;
 
 const CLAUSE_MARK = /[,;:—–…)，、；،]['"’”]?$| -$|\.\.$/;
 const CONJUNCTIONS = createWordSet(`

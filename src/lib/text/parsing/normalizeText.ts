@@ -10,9 +10,9 @@ const INVISIBLE =
 /** Zero-width joiners shape emoji, Persian and Indic scripts, and mean nothing after Latin text. */
 const REDUNDANT_JOINER = /(^|[\n -\u024f])[\u200c\u200d]+/g;
 
-/** Ligatures, full-width letters and digits, and the mathematical alphabets used as bold text. */
+/** Ligatures, full-width letters and digits, and mathematical alphabets used as bold text. */
 const STYLED_ALPHANUMERIC =
-  /[\ufb00-\ufb06\uff10-\uff19\uff21-\uff3a\uff41-\uff5a\u{1d400}-\u{1d7ff}]+/gu;
+  /[℃℉\ufb00-\ufb06\uff10-\uff19\uff21-\uff3a\uff41-\uff5a\u{1d400}-\u{1d7ff}]+/gu;
 
 /** Returns `body` in NFC, with `\n` and single spaces as its only whitespace. */
 export function normalizeText(body: string): string {

@@ -50,9 +50,17 @@ function joinWrappedLines(lines: string[]): string {
     .join('');
 }
 
+/** An abbreviation's stop counts as a sentence's only at the end of a line that looks wrapped. */
+function isProse(lines: string[]): boolean {
+  const lastLine = lines.at(-1) ?? '';
+  return (
+    (startsWithLowerCase(lastLine) && lastLine.endsWith('.')) || lines.some(hasSentenceTerminator)
+  );
+}
+
 /** Lines with a sentence-ending mark are wrapped prose. Without one, each line is an item. */
 function splitUnmarkedItems(lines: string[]): string[][] {
-  if (lines.length === 1 || lines.some(hasSentenceTerminator)) return [lines];
+  if (lines.length === 1 || isProse(lines)) return [lines];
   const isMarkedItem = hasItemPrefix(lines[0] ?? '');
   return groupLines(lines, (line, previousLine) => {
     const mayBeWrapped = isMarkedItem || LINE_END_HYPHEN.test(previousLine);

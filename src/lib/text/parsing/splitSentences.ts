@@ -53,7 +53,7 @@ function isAbbreviation(token: WordToken, index: number, tokens: WordToken[]): b
     (LEADING_ABBREVIATIONS.has(word) && token.core !== 'MS') ||
     isTrailingAbbreviation(word) ||
     INITIALS.test(token.core) ||
-    (index === 0 && LIST_NUMBER.test(word)) ||
+    (index === 0 && next !== undefined && LIST_NUMBER.test(word)) ||
     (NUMBER_ABBREVIATIONS.has(word) && /^\d/.test(next?.core ?? ''))
   );
 }

@@ -7,18 +7,18 @@ const MORPHEME_START =
 
 /** The consonants at the end of a cluster that can begin an English syllable. */
 const FINAL_ONSET =
-  /(?:(?<=[^aeiouysxw]|^(?:a|be|p?re))s(?:[cpt]r|pl|qU|[ptlw])|[st]hr|[ckpstwz]h|wr|(?<=^be)tw|[bcfgp]l|[bcdfgpt]r|[gq]U|[^aeiouy])$/;
+  /(?:(?:(?<=[^aeiouysxw])|(?<=^(?:a|[bd]e|p?re)))s(?:[cpt]r|pl|qU|[ptlw])|[st]hr|[ckpstwz]h|wr|(?<=^be)tw|[bcfgp]l|[bcdfgpt]r|[gq]U|[^aeiouy])$/;
 
 /** Patterns, tested at a nucleus, before which the previous syllable keeps every consonant. */
 const CLOSED_SYLLABLE_PATTERNS = [
-  /(?<=x|ck|tch)/y, // tax·i, pock·et
-  /(?<=[aeo][wY]|uY)(?:ing|e[dlr])/y, // say·ing, tow·el
-  /(?<=[aeiou]{2}[^aeiouy]|[aeiouy].+e[nr]|ll|ss|ff|^add)(?:ings?|ed|est)$/y, // eat·ing, call·ing
+  /(?<=x|ck|tch)|n't/y, // tax·i, pock·et, did·n't
+  /(?<=[aeo][wY]|uY)(?:ing|y?e[dlr])/y, // say·ing, tow·el
+  /(?<=[aeiou]{2}[^aeiouy]|[aeiouy].+e[nr]|ll|ss|ff|\badd)(?:ings?|ed|est)$/y, // eat·ing, call·ing
   /(?<=[^aeiouy]{2})(?<!bb|dd|gg|mm|nn|pp|tt|zz|[lr]g|[lrcv])(?:ings?|ed|est)$/y, // ask·ing
   /(?<=ss|[cs]h)e(?:s|rs?)$/y, // glass·es
   /(?<=^with)|(?<=[aeiouy].*[kn])(?:outs?|ups?|ends?|ever)$/y, // with·in, week·end
   /(?<=[eio]th|[^aeiouy]ev|[glr]iv|[cl]ov)(?:e[nr]|ing)/y, // moth·er, nev·er
-  /(?<=^(?![bdr]e|pre)[^aeiouy]*[aeio][bdlmnpstv])i(?:[cdnt]s?$|sh|[^aeiouy][aiouy])/y, // hab·it, hol·i·day
+  /(?<=^(?![bdr]e|pre)[^aeiouy]*[aeio][bdlmnpstv])i(?!.*[aiou]$)(?:[cdnt]s?$|sh|[^aeiouy][aiouy])/y, // hab·it, hol·i·day
   /(?<=^(?![bdr]e|pre)[^aeiouy]+e[cdlmn])[aeou]/y, // lem·on, tel·e·vi·sion
 ];
 
@@ -38,8 +38,6 @@ function findBoundary(word: string, nucleus: number, nextNucleus: number): numbe
   const elidedVowel = /[aeiou]r$|[aiou]ll?$/.exec(cluster);
   if (elidedVowel) return vowelEnd + elidedVowel.index;
 
-  const isSyllabicNasal = /[mn]/.test(word.charAt(nextNucleus));
-  if (isSyllabicNasal) return nextNucleus;
   for (let index = vowelEnd; index < nextNucleus; index++) {
     if (matchesAt(MORPHEME_START, word, index)) return index;
   }

@@ -2,7 +2,7 @@ import {
   CERTAIN,
   CONSONANT_RULES,
   LETTER_E_RULES,
-  LIKELY,
+  MARGINAL,
   NEVER,
   type NucleusRule,
   SINGLE_VOWEL_RULES,
@@ -30,7 +30,7 @@ function scoreLetter(word: string, index: number): number {
     return maybeSyllabic ? applyRules(CONSONANT_RULES, word, index) : NEVER;
   }
   if (isVowelAt(word, index - 1)) {
-    const followsSilentE = !isVowelAt(word, index - 2) && scoreLetter(word, index - 1) < LIKELY;
+    const followsSilentE = !isVowelAt(word, index - 2) && scoreLetter(word, index - 1) < MARGINAL;
     return followsSilentE ? CERTAIN : applyRules(VOWEL_PAIR_RULES, word, index - 1);
   }
   return applyRules(word[index] === 'e' ? LETTER_E_RULES : SINGLE_VOWEL_RULES, word, index);
@@ -51,7 +51,7 @@ export function findNuclei(
   const candidates: { index: number; score: number }[] = [];
   for (let index = 0; index < word.length; index++) {
     const score = requiredIndexes.includes(index) ? CERTAIN : scoreLetter(word, index);
-    if (score >= LIKELY || (score > NEVER && syllableCount !== null)) {
+    if (score >= MARGINAL || (score > NEVER && syllableCount !== null)) {
       candidates.push({ index, score });
     }
   }

@@ -13,8 +13,10 @@ const VOWELLESS_WORD = /^(?:h*m{2,}|hm|sh+|ps+t|[bg]rr+|pf+t|tsk|nth|ng|mc|cwm|(
 
 const PRONOUNCEABLE_START =
   /^(?:[^AEIOUY]?|[BCFGKPS]L|[BCDFGKPTW]R|[BCDGKPRSTWZ]H|[CPST]HR|CHL|S[CKMNPQTW]|S[CPT]R|SCH|SPL|[DGKT]W|[GK]N|MC.?)[AEIOUY]/;
-const PRONOUNCEABLE_END =
-  /[AEIOUY][WH]?(?:[^AEIOUYQV]?|[LR][BCDFGKLMNPT]|N[CDGKNTX]|M[BNP]|[CFPSTX]T|S[KMP]|CK|[LNRT]?[CS]H|[DFLNPRX]?TH|[GP]H|GHT|GN|DD|FF|GG|RR|ZZ|BT|MPT)S?$/;
+
+/** One vowel, then consonants that end no English word: IBM, ATM, but not ASK or END. */
+const UNPRONOUNCEABLE_END =
+  /^[AEIOU](?!(?:CT|DD|FF|GG|GH|HH|BB|L[FKLM]|MM|MP|N[DKNT]|NCH|PP|PT|R[CKMNRT]|RCH|S[HKS]|TCH|W[LN]|LD|[^S])S?$)[^AEIOUY]{2,}$/;
 
 /** True if the letters of `word` are said one by one, as in GP, DVLA and CVs. */
 export function isInitialism(word: string): boolean {
@@ -26,7 +28,7 @@ export function isInitialism(word: string): boolean {
   return (
     PRONOUNCEABLE_INITIALISMS.has(capitals) ||
     !PRONOUNCEABLE_START.test(capitals) ||
-    !PRONOUNCEABLE_END.test(capitals)
+    UNPRONOUNCEABLE_END.test(capitals)
   );
 }
 

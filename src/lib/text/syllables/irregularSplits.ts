@@ -1,7 +1,7 @@
 /** Words that CMUdict lacks or gives only in an American form. The splits are model-labelled. */
 const BRITISH_WORDS = `
-  a·lu·min·i·um eve·ning eve·nings have·n't weren't la·bo·ra·tory rasp·berry rasp·berries vege·ta·ble vege·ta·bles
-  wednes·day wednes·days wi·fi
+  a·lu·min·i·um aren't eve·ning eve·nings g·mail have·n't la·bo·ra·tory rasp·berry rasp·berries
+  sole·ly vege·ta·ble vege·ta·bles wednes·day wednes·days weren't wi·fi
 `;
 
 const BRITISH_TOPONYMS = `
@@ -10,13 +10,13 @@ const BRITISH_TOPONYMS = `
   worces·ter·shire
 `;
 
-const CELTIC_NAMES = `
-  ai·ne aoi·fe caoi·mhe cia·ra cia·ran deir·dre eo·ghan eo·in grain·ne ieu·an niamh oi·sin
-  ro·i·sin ruai·ri saoir·se sian si·nead sio·bhan
+const PERSONAL_NAMES = `
+  ai·ne aoi·fe ay·se caoi·mhe cia·ra cia·ran deir·dre e·ze eo·ghan eo·in grain·ne ieu·an kwa·me
+  leod maeve niamh oi·sin ro·i·sin ruai·ri saoir·se sian si·nead sio·bhan u·che
 `;
 
 const IRREGULAR_SPLITS = new Map(
-  `${BRITISH_WORDS}${BRITISH_TOPONYMS}${CELTIC_NAMES}`
+  `${BRITISH_WORDS}${BRITISH_TOPONYMS}${PERSONAL_NAMES}`
     .trim()
     .split(/\s+/)
     .map((split) => [split.replaceAll('·', ''), split]),

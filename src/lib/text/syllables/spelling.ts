@@ -27,7 +27,7 @@ export function getBaseLetter(grapheme: string): string {
 
 const CONSONANT_U = /(?<=q)u(?=[aeiouy])|(?<=g)(?<!arg|big|tig)u(?=[aeiy])/g;
 const CONSONANT_Y =
-  /^y(?=[aeiou])|(?<=[aeiou'])y(?=[aiou]|e(?![sd]?$)(?<!^eye))|(?<=[aeiou].*)y(?=[aou])(?!one)/g;
+  /^y(?=[aeiou])|(?<=^[hkr])y(?=[ou])|(?<=[aeiou'])y(?=[aiou]|e(?![sd]?$)(?<!^eye))|(?<=[aeiou].*)y(?=[aou])(?!one)/g;
 
 /**
  * Writes `u` and `y` in upper case where they are consonants (qUeen, gUest, Yes, maYa), so that

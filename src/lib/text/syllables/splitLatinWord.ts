@@ -1,4 +1,4 @@
-import { APOSTROPHES, splitAtOffsets } from '../characters';
+import { APOSTROPHES, isAsciiWord, splitAtOffsets } from '../characters';
 import { splitGraphemes } from '../corrections';
 import { findBoundaries } from './findBoundaries';
 import { findIrregularBoundaries } from './irregularSplits';
@@ -34,6 +34,6 @@ function splitAccentedWord(word: string): string[] {
 
 /** Splits a word of Latin letters and apostrophes into syllables, preserving its characters. */
 export function splitLatinWord(word: string): string[] {
-  if (!/^[A-Za-z]+$/.test(word)) return splitAccentedWord(word);
+  if (!isAsciiWord(word)) return splitAccentedWord(word);
   return splitAtOffsets(word, findUnaccentedBoundaries(word.toLowerCase()));
 }

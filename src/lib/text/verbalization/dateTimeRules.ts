@@ -78,6 +78,11 @@ export const DATE_TIME_RULES: RewriteRule[] = [
       return spellNumericDate(match, day, month, year);
     },
   },
+  // on 14/3
+  {
+    pattern: /\b(?<=\b(?:on|until) )(?!24\/7)(\d\d?)\/(\d\d?)\b/gi,
+    rewrite: (match) => spellDayOfMonth(match, match[1] ?? '', MONTHS[Number(match[2]) - 1]),
+  },
   // The dash of a range: 9–5, 9am - 5pm, £5-£10. A code such as AB12-345 or 12-345-678 has none.
   {
     pattern:

@@ -53,17 +53,18 @@ export const IDENTIFIER_RULES: RewriteRule[] = [
   // 01632 960123, (020) 7946 0123, +44 (0)20 7946 0123
   {
     pattern:
-      /(?:\+\d{1,3}(?: ?\(\d{1,4}\))?|\(\d{3,5}\)|(?<![\d:/]|\d[.,-])0\d)(?:[ -]?\d){6,12}(?!\d|[:/]\d)/g,
+      /(?:\+\d{1,3}(?: ?\(\d{1,4}\))?|\(\d{3,5}\)|(?<![\d:/]|\d[.,-])0\d)(?:[ -]?\d){5,11}\d\b(?![:/]\d)/g,
     rewrite: spellPhoneNumber,
   },
-  // An NHS number, a card number or a sort code
+  // An NHS number, an American phone number, a card number or a sort code
   {
-    pattern: /\b(?:\d{3}[ -]\d{3}[ -]\d{4}|\d{4}(?:[ -]\d{4}){3}|\d\d-\d\d-\d\d)\b/g,
+    pattern:
+      /\b(?:\d{3}[ -]\d{3}[ -]\d{4}|\d{3}-\d{4}(?<!00)|\d{4}(?:[ -]\d{4}){3}|\d\d-\d\d-\d\d)\b/g,
     rewrite: ([digits]) => spellDigits(digits),
   },
-  // Ring 999, extension 2041
+  // Ring 101, extension 2041
   {
-    pattern: /\b\d{3,6}\b(?![.,]\d)/g,
+    pattern: /\b\d{3,6}\b(?<!00)(?![.,]\d)/g,
     rewrite: (match) =>
       PHONE_NUMBER_CUE.test(getTextBefore(match)) ? spellDigits(match[0]) : null,
   },

@@ -21,6 +21,7 @@ const UNITS = new Map<string, Noun>([
   ['°', ['degree', 'degrees']],
   ['°C', ['degree Celsius', 'degrees Celsius']],
   ['°F', ['degree Fahrenheit', 'degrees Fahrenheit']],
+  ['mcg', ['microgram', 'micrograms']],
   ['mg', ['milligram', 'milligrams']],
   ['g', ['gram', 'grams']],
   ['kg', ['kilogram', 'kilograms']],
@@ -77,7 +78,7 @@ function spellFraction([, integer, fraction = '']: RegExpExecArray): string | nu
 function spellInteger(match: RegExpExecArray): string {
   const [digits] = match;
   const isCode =
-    /^0\d/.test(digits) ||
+    /^(?:0\d|(?:999|111|911)$)/.test(digits) ||
     (digits.length > 4 && !digits.endsWith('00')) ||
     (digits.length > 2 && /[A-Za-z]$/.test(getTextBefore(match)));
   if (isCode) return spellDigits(digits);
@@ -118,7 +119,7 @@ export const QUANTITY_RULES: RewriteRule[] = [
   },
   // The stops of a version or section number: 1.2.3
   {
-    pattern: /\b\d{1,4}(?:\.\d{1,4}){2,}/g,
+    pattern: /(?<!\d)\d{1,4}(?:\.\d{1,4}){2,}/g,
     rewrite: ([number]) => number.replaceAll('.', ' point '),
   },
   // 3.14, 1,200

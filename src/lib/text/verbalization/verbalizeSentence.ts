@@ -7,6 +7,7 @@ import { applyRule, type RewriteRule } from './rewriteRule';
 
 const NUMBER_SYMBOL_RULES: RewriteRule[] = [
   { pattern: /(\d)\ufe0f?\u20e3/g, rewrite: ([, keycapDigit = '']) => keycapDigit },
+  { pattern: /(?<=^|[ (£$€])\.(\d+)/g, rewrite: ([, fraction]) => `0.${fraction}` },
   { pattern: /[#№] ?(?=\d)/g, rewrite: () => 'number' },
   { pattern: /(?:−|(?<=[A-Za-z=:] |\()-)(?=[£$€]?\d)/g, rewrite: () => 'minus ' },
   { pattern: /(?<=\d ?)[x×](?= ?[£$€]?\d)/g, rewrite: () => 'times ' },
