@@ -1,7 +1,7 @@
 import type { WrittenSentence } from '@/types/practiceText';
 
 import { createWordSet, startsWithLowerCase, startsWithUpperCase } from '../characters';
-import { tokenizeWords, type WordToken } from './tokenizeWords';
+import { tokenizeWords, type WordSpan } from './tokenizeWords';
 
 const TERMINATOR = /[.…?!‽‼⁉。！？؟۔।።]/;
 const UNAMBIGUOUS_TERMINATOR = /[?!‽‼⁉。！？؟۔।።]/;
@@ -35,7 +35,7 @@ const SENTENCE_OPENERS = createWordSet(`
 
 const REPORTING_VERBS = createWordSet('asked asks said says replied shouted cried whispered');
 
-const isSentenceOpener = ({ core, trailingMarks }: WordToken) =>
+const isSentenceOpener = ({ core, trailingMarks }: WordSpan) =>
   startsWithUpperCase(core) &&
   SENTENCE_OPENERS.has(core.toLowerCase().replace(/['’].*/, '')) &&
   !(INITIALS.test(core) && trailingMarks.startsWith('.'));
@@ -44,7 +44,7 @@ const isTrailingAbbreviation = (word: string) =>
   TRAILING_ABBREVIATIONS.has(word) || TIME_SUFFIX.test(word);
 
 /** True if the full stop after `tokens[index]` belongs to an abbreviation or a list number. */
-function isAbbreviation(token: WordToken, index: number, tokens: WordToken[]): boolean {
+function isAbbreviation(token: WordSpan, index: number, tokens: WordSpan[]): boolean {
   if (UNAMBIGUOUS_TERMINATOR.test(token.trailingMarks)) return false;
   if (!token.trailingMarks.startsWith('.')) return false;
   const word = token.core.toLowerCase();
@@ -58,7 +58,7 @@ function isAbbreviation(token: WordToken, index: number, tokens: WordToken[]): b
   );
 }
 
-function isSentenceEnd(token: WordToken, index: number, tokens: WordToken[]): boolean {
+function isSentenceEnd(token: WordSpan, index: number, tokens: WordSpan[]): boolean {
   const next = tokens[index + 1];
   if (!next) return true;
   const marks = token.trailingMarks;

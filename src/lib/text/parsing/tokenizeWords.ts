@@ -1,7 +1,7 @@
 import { hasAlphanumeric, separateMarks, splitAtOffsets, type WordParts } from '../characters';
 
 /** A word with its adjacent marks: `text.slice(start, end)` of the tokenized text. */
-export interface WordToken extends WordParts {
+export interface WordSpan extends WordParts {
   start: number;
   end: number;
 }
@@ -26,7 +26,7 @@ function splitUnspacedWords(chunk: string): string[] {
  * Finds the words of one normalized line. Marks and emoji join the previous word; opening marks,
  * and any before the first word, join the next. Returns `[]` if `text` has no letter or digit.
  */
-export function tokenizeWords(text: string): WordToken[] {
+export function tokenizeWords(text: string): WordSpan[] {
   const ranges: { start: number; end: number }[] = [];
   let leadingMarksStart: number | null = null;
   let offset = 0;
