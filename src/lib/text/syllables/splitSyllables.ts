@@ -1,6 +1,6 @@
 import type { SyllableCorrections } from '@/types/practiceText';
 
-import { APOSTROPHES, isAsciiWord, mergeMarkSegments } from '../characters';
+import { APOSTROPHES, mergeMarkSegments } from '../characters';
 import { applyCorrection } from '../corrections';
 import { isInitialism, splitLetters } from './initialisms';
 import { splitLatinWord } from './splitLatinWord';
@@ -40,7 +40,6 @@ function splitLatinRun(run: string, corrections: SyllableCorrections): string[] 
 export function splitSyllables(core: string, corrections: SyllableCorrections): string[] {
   const corrected = applyCorrection(core, corrections);
   if (corrected) return corrected;
-  if (isAsciiWord(core)) return splitStem(core);
   // With a capturing separator, `split` puts the Latin runs at the odd indexes.
   const segments = core.split(LATIN_RUN).flatMap((segment, index) => {
     if (index % 2 === 0) return segment;
