@@ -107,6 +107,22 @@ TEST("a syllable or a knock that recirculates as a burst is muted") {
   }
 }
 
+TEST("a 10 ms burst that recirculates through digital silence is muted") {
+  for (Scenario loop : createLoops(0, 2)) {
+    loop.air.bandLimited = false;
+    loop.air.noiseRms = 0;
+    Signal burst = steady(0, 0.6, loop.rate);
+    append(burst, noise(0.2, 0.01, loop.rate));
+    checkMutedWithin(3, loop, burst);
+  }
+}
+
+TEST("a loop is muted within 5 s while speech drives the limiter by 16 dB") {
+  for (const Scenario& loop : createLoops(24, 1.5)) {
+    checkMutedWithin(5, loop, speech(0.2, 10, loop.rate, loop.latencyMs));
+  }
+}
+
 TEST("a loop is muted while someone talks over it") {
   for (const Scenario& loop : createLoops(12, 1.5)) {
     checkMutedWithin(1.5, loop, speech(getQuietPeak(loop), 6, loop.rate, loop.latencyMs));

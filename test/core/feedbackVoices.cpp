@@ -67,6 +67,18 @@ TEST("a repetition in time with its echo is not muted") {
   }
 }
 
+TEST("a repetition with digital silence between its syllables is not muted") {
+  for (double period : {0.1, 0.15, 0.25}) {
+    Scenario session = createSession(period * 1000 - kLatencyMs);
+    session.air.noiseRms = 0;
+    CHECK(!isMutedBy(session, createRepetition(140, period, 8, kLowRate)), period);
+  }
+}
+
+TEST("speech with leaking headphones is not muted") {
+  CHECK(!isMutedBy(createSession(55, 0.45), speech(0.1, 15, kLowRate, 1)));
+}
+
 TEST("a tremor in time with its echo is not muted") {
   for (double period : {0.075, 0.15, 0.25}) {
     const Scenario session = createSession(period * 1000 - kLatencyMs);
