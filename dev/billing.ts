@@ -1,7 +1,7 @@
 import { type BillingService, UNLOCK_PRODUCT_ID } from '@/services/BillingService';
 
 import type { Phone } from './phone';
-import { createSignal } from './signal';
+import { createEmitter } from '@/lib/emitter';
 
 const TEST_PRICE = '£9.99';
 const TEST_PURCHASE = { productId: UNLOCK_PRODUCT_ID, token: 'test-purchase-token' };
@@ -9,7 +9,7 @@ const SLOW_MS = 15000;
 
 /** A store that answers as the phone's script says. A slow one succeeds in the end. */
 export function createBilling(phone: Phone) {
-  const latePurchases = createSignal<typeof TEST_PURCHASE>();
+  const latePurchases = createEmitter<typeof TEST_PURCHASE>();
   const wait = (ms: number) => new Promise((done) => setTimeout(done, ms));
 
   async function answer() {

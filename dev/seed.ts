@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { Session } from '@/lib/records';
-import { encode } from '@/lib/storedText';
+import type { Session } from '@/lib/schemas';
+import { encodeValue } from '@/lib/storage/serialization';
 import { UNLOCK_PRODUCT_ID } from '@/services/BillingService';
 import type { InstallMarker } from '@/services/InstallMarker';
 import { createRepository } from '@/services/storage/repository';
@@ -15,7 +15,7 @@ export async function seedLog(sessions: Session[]) {
   const months: Record<string, Session[]> = {};
   for (const session of sessions) (months[session.localDate.slice(0, 7)] ??= []).push(session);
   for (const [month, held] of Object.entries(months)) {
-    await AsyncStorage.setItem(`log/${month}`, encode(held));
+    await AsyncStorage.setItem(`log/${month}`, encodeValue(held));
   }
 }
 

@@ -1,7 +1,7 @@
 export interface Range {
   min: number;
   max: number;
-  /** How far a button, an arrow key or a screen reader moves the value. */
+  /** The increment of a button or a screen-reader action. */
   step: number;
 }
 
@@ -12,7 +12,10 @@ export const RATE_SPM: Range = { min: 40, max: 200, step: 5 };
 export const PACE_WPM: Range = { min: 60, max: 220, step: 10 };
 
 export const DELAY_PRESETS_MS = [50, 75, 100, 150, 200];
+export const PITCH_CHOICES_SEMITONES = [-6, -3, 0, 3, 6];
 export const MIN_SESSION_CHOICES_SEC = [5, 10, 30, 60];
+
+export const MAX_NOTE_LENGTH = 500;
 
 export function clamp(value: number, { min, max }: Omit<Range, 'step'>): number {
   return Math.min(max, Math.max(min, value));

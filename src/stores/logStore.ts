@@ -1,114 +1,135 @@
 import { createStore } from 'zustand';
 
-import { localDateOf } from '@/lib/log/days';
-import { withoutSession, withSession } from '@/lib/log/sessions';
-import { summarise, type Summary } from '@/lib/log/summary';
-import type { Session } from '@/lib/records';
-import { formatRoundedDuration } from '@/lib/format';
+import { createEmitter } from '@/lib/emitter';
+import { buildOverview, type LogOverview } from '@/lib/log/overview';
+import { annotateSession, deleteSession, insertSession } from '@/lib/log/sessions';
+import type { Session, SessionAnnotation } from '@/lib/schemas';
+import { getToday } from '@/services/localTime';
+import type { Services } from '@/services/Services';
+import type { StorageReadError } from '@/services/storage/bulkReader';
 import type { Repository } from '@/services/storage/repository';
-import type { StreakWidget } from '@/services/StreakWidget';
 
-import { type ReadTrouble, readTroubleFrom } from './storageTrouble';
-import type { ToastStore } from './toastStore';
+import type { PendingWrites } from './pendingWrites';
+import type { EndReason } from './practice/sessionController';
 
 interface LogState {
   /** Newest first. */
   sessions: Session[];
   today: string;
-  /** Null until the whole log has been read: a part of it would give a wrong streak. */
-  summary: Summary | null;
-  readTrouble: ReadTrouble | null;
-  /** Sessions whose write failed, kept for another try. */
-  unsaved: Session[];
+  /** True once the whole log has been read. A part of it would give wrong totals. */
+  isLoaded: boolean;
+  overview: LogOverview | null;
+  readError: StorageReadError | null;
 }
 
-export function createLogStore(repository: Repository, widget: StreakWidget, toasts: ToastStore) {
+/** `recovered` is a draft that an earlier launch left, and `restored` an undone delete. */
+export type SaveReason = EndReason | 'recovered' | 'restored';
+
+export function createLogStore(
+  { widget, clock }: Services,
+  repository: Repository,
+  writes: PendingWrites,
+) {
   const store = createStore<LogState>(() => ({
     sessions: [],
-    today: localDateOf(new Date()),
-    summary: null,
-    readTrouble: null,
-    unsaved: [],
+    today: getToday(clock),
+    isLoaded: false,
+    overview: null,
+    readError: null,
   }));
   const { getState, setState } = store;
+  const saves = createEmitter<{ session: Session; reason: SaveReason }>();
 
-  function publish(sessions: Session[], whole = getState().summary !== null) {
-    const now = new Date();
-    const today = localDateOf(now);
-    const summary = whole ? summarise(sessions, today) : null;
-    setState({ sessions, today, summary });
-    if (!summary) return;
-    const { streakDays, todayMinutes, lastPracticeDate } = summary;
+  function publishSessions(sessions: Session[], isLoaded = getState().isLoaded) {
+    const today = getToday(clock);
+    const overview = isLoaded ? buildOverview(sessions, today) : null;
+    setState({ sessions, today, isLoaded, overview });
+    if (!overview) return;
+    const { streakDays, todayMinutes, lastPracticeDate } = overview;
     // After a failed write the widget keeps its last values, until the next one.
     widget
-      .update({ streakDays, todayMinutes, lastPracticeDate, updatedAt: now.toISOString() })
+      .update({ streakDays, todayMinutes, lastPracticeDate, updatedAt: new Date().toISOString() })
       .catch(() => undefined);
   }
 
-  function offerRetry(text: string, run: () => void) {
-    toasts.show({ kind: 'problem', text, action: { label: 'Retry', onPress: run } });
+  function addSession(session: Session, reason: SaveReason) {
+    async function execute() {
+      await repository.log.addSession(session);
+      publishSessions(insertSession(getState().sessions, session));
+      saves.emit({ session, reason });
+    }
+    return writes.runWrite({ kind: 'session', id: session.id, execute });
   }
 
-  /** The session is still in memory if this fails, and its save reports any lasting trouble. */
-  const keepDraft = (session: Session) => repository.writeDraft(session).catch(() => undefined);
+  /** On failure the session is still in memory, and its save reports a lasting error. */
+  const saveDraft = (session: Session) => repository.log.writeDraft(session).catch(() => undefined);
 
-  async function add(
-    session: Session,
-    text = `Saved ${formatRoundedDuration(session.durationSec)}`,
-  ) {
-    try {
-      await repository.addSession(session);
-    } catch {
-      setState(({ unsaved }) => ({ unsaved: withSession(unsaved, session) }));
-      offerRetry('This session could not be stored yet', retry);
-      return keepDraft(session);
-    }
-    setState(({ unsaved }) => ({ unsaved: withoutSession(unsaved, session) }));
-    publish(withSession(getState().sessions, session));
-    toasts.show({ kind: 'done', text });
+  async function saveSession(session: Session, reason: SaveReason) {
+    const isStored = await addSession(session, reason);
+    if (!isStored) await saveDraft(session);
   }
 
   async function load() {
-    const { sessions, drafts, errors } = await repository.readLog();
-    setState({ readTrouble: errors.length > 0 ? readTroubleFrom(errors[0]) : null });
-    publish(sessions, errors.length === 0);
-    await Promise.all(
-      drafts.map((draft) =>
-        add(draft, `Saved ${formatRoundedDuration(draft.durationSec)} from last time`),
-      ),
-    );
+    const { sessions, drafts, readError } = await repository.log.readLog();
+    setState({ readError });
+    publishSessions(sessions, readError === null);
+    await Promise.all(drafts.map((draft) => saveSession(draft, 'recovered')));
   }
 
-  async function retry() {
-    if (getState().readTrouble) await load();
-    await Promise.all(getState().unsaved.map((session) => add(session)));
+  const findSession = (id: string | undefined) =>
+    getState().sessions.find((session) => session.id === id);
+
+  async function updateSession(id: string, change: SessionAnnotation) {
+    const session = findSession(id);
+    if (!session) return;
+    const annotation = { rating: session.rating, note: session.note, ...change };
+    // A retry applies the annotation in memory again, since a reload may have replaced it.
+    const execute = () => {
+      setState(({ sessions }) => ({ sessions: annotateSession(sessions, id, annotation) }));
+      return repository.log.updateSession(session, annotation);
+    };
+    await writes.runWrite({ kind: 'annotation', id, execute });
   }
 
-  async function remove(session: Session) {
+  /** Resolves with whether the session was removed. */
+  async function removeSession(session: Session): Promise<boolean> {
     try {
-      await repository.removeSession(session);
+      await repository.log.removeSession(session);
     } catch {
-      return offerRetry('The session could not be deleted', () => remove(session));
+      return false;
     }
-    publish(withoutSession(getState().sessions, session));
-    const action = { label: 'Undo', onPress: () => add(session, 'Session restored') };
-    toasts.show({ kind: 'note', text: 'Session deleted', action });
+    writes.discardWrites('annotation', session.id);
+    publishSessions(deleteSession(getState().sessions, session.id));
+    return true;
   }
 
-  async function clear() {
+  /** Resolves with whether the whole log was removed. */
+  async function clearLog(): Promise<boolean> {
     try {
-      await repository.clearLog();
+      await repository.log.clearLog();
     } catch {
-      // Some months may be gone already.
+      // Some months may have been removed already.
       await load();
-      return offerRetry('The log could not be cleared', clear);
+      return false;
     }
-    setState({ readTrouble: null, unsaved: [] });
-    publish([], true);
-    toasts.show({ kind: 'done', text: 'Log cleared' });
+    writes.discardWrites('session');
+    writes.discardWrites('annotation');
+    setState({ readError: null });
+    publishSessions([], true);
+    return true;
   }
 
-  const recount = () => publish(getState().sessions);
-
-  return { ...store, load, add, keepDraft, remove, clear, retry, recount };
+  return {
+    ...store,
+    load,
+    findSession,
+    saveSession,
+    saveDraft,
+    updateSession,
+    removeSession,
+    clearLog,
+    onSave: saves.subscribe,
+    refreshOverview: () => publishSessions(getState().sessions),
+    skipUnreadable: () => repository.skipFailedKeys().then(load),
+  };
 }

@@ -1,68 +1,51 @@
 import { createStore } from 'zustand';
 
+import { type StorageReadError, toReadError } from '@/services/storage/bulkReader';
 import type { StoredRecord } from '@/services/storage/repository';
 
-import { type ReadTrouble, readTroubleFrom } from './storageTrouble';
-import type { ToastStore } from './toastStore';
+import type { PendingWrites } from './pendingWrites';
 
 interface RecordState<Value> {
   value: Value;
-  readTrouble: ReadTrouble | null;
-  writeFailed: boolean;
+  readError: StorageReadError | null;
 }
 
 /** One stored record. A change applies at once, and is kept until its write succeeds. */
-export function createRecordStore<Value>(
-  name: string,
-  record: StoredRecord<Value>,
-  toasts: ToastStore,
-) {
+export function createRecordStore<Value>(record: StoredRecord<Value>, writes: PendingWrites) {
   const store = createStore<RecordState<Value>>(() => ({
-    value: record.empty,
-    readTrouble: null,
-    writeFailed: false,
+    value: record.defaultValue,
+    readError: null,
   }));
-  let unsaved: Partial<Value> | null = null;
-  let writing: Promise<boolean> | null = null;
+  let unsavedFields: Partial<Value> = {};
 
   async function load() {
     try {
-      store.setState({ value: { ...(await record.read()), ...unsaved }, readTrouble: null });
+      store.setState({ value: { ...(await record.read()), ...unsavedFields }, readError: null });
     } catch (error) {
-      store.setState({ readTrouble: readTroubleFrom(error) });
+      store.setState({ readError: toReadError(error) });
     }
   }
 
-  // A dragged slider changes faster than storage writes, so what piles up goes as one write.
-  async function writeUnsaved() {
-    try {
-      while (unsaved) {
-        const sent: Partial<Value> = unsaved;
-        await record.patch(sent);
-        if (unsaved === sent) unsaved = null;
-      }
-    } catch {
-      const action = { label: 'Retry', onPress: retry };
-      toasts.show({ kind: 'problem', text: `Your ${name} could not be stored`, action });
-    }
-    writing = null;
-    store.setState({ writeFailed: unsaved !== null });
-    return unsaved === null;
+  async function writeUnsavedFields() {
+    const writtenFields = unsavedFields;
+    await record.patch(writtenFields);
+    if (unsavedFields === writtenFields) unsavedFields = {};
   }
 
   /** Resolves with whether the change is stored. */
   function change(fields: Partial<Value>): Promise<boolean> {
-    unsaved = { ...unsaved, ...fields };
+    unsavedFields = { ...unsavedFields, ...fields };
     store.setState(({ value }) => ({ value: { ...value, ...fields } }));
-    return (writing ??= writeUnsaved());
+    return writes.runWrite({ kind: record.key, execute: writeUnsavedFields });
   }
 
-  async function retry() {
-    if (store.getState().readTrouble) await load();
-    if (unsaved) await change(unsaved);
+  /** Replaces the unreadable value with the one in memory. On failure `readError` stays set. */
+  async function skipUnreadable() {
+    await record.replace(store.getState().value).catch(() => undefined);
+    await load();
   }
 
-  return { ...store, load, change, retry };
+  return { ...store, load, change, skipUnreadable };
 }
 
 export type RecordStore<Value> = ReturnType<typeof createRecordStore<Value>>;

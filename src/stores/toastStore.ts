@@ -5,6 +5,8 @@ export interface ToastMessage {
   detail?: string;
   kind: 'done' | 'note' | 'problem';
   action?: { label: string; onPress(): void };
+  /** The deletions that `action` undoes. Deleting another `noun` extends the list. */
+  undoGroup?: { noun: string; restorers: (() => void)[] };
 }
 
 export function createToastStore() {
@@ -15,5 +17,3 @@ export function createToastStore() {
     dismiss: () => store.setState({ toast: null }),
   };
 }
-
-export type ToastStore = ReturnType<typeof createToastStore>;

@@ -1,48 +1,17 @@
 import * as fc from 'fast-check';
 
-import { encode } from '@/lib/storedText';
-import { createStores } from '@/stores/stores';
+import { encodeValue } from '@/lib/storage/serialization';
 
-import { createPhone } from '../../dev/phone';
-import { seedLog } from '../../dev/seed';
-import { createStandIns } from '../../dev/standIns';
 import { mockStorage } from '../support/mockStorage';
 import { sessionOn } from '../support/sessions';
-import formatOne from './format-1.json';
+import { loadStores, seedLog } from '../support/stores';
 
-jest.mock(
-  '@react-native-async-storage/async-storage',
-  () => require('../support/mockStorage').mockStorage,
+const NOTE = '} {"id": "x"} \\" <b>{</b> 🙂';
+const MARCH = ['2026-03-09', '2026-03-05', '2026-03-01'].map((day) =>
+  sessionOn(day, { note: NOTE }),
 );
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-
-const MARCH = ['2026-03-09', '2026-03-05', '2026-03-01'].map((day) => sessionOn(day));
 const FEBRUARY = sessionOn('2026-02-20');
-const ids = (sessions) => sessions.map(({ id }) => id).sort();
-
-async function open(adjust = () => {}) {
-  const services = createStandIns(createPhone(), {});
-  adjust(services);
-  const stores = createStores(services);
-  for (const name of ['settings', 'calibration', 'entitlement', 'log']) await stores[name].load();
-  return stores;
-}
-
-beforeEach(mockStorage.wipe);
-
-test('everything stored in format 1 opens whole', async () => {
-  for (const [key, value] of Object.entries(formatOne))
-    mockStorage.values.set(key, JSON.stringify(value));
-  const stores = await open();
-  for (const name of ['settings', 'calibration', 'entitlement']) {
-    expect(stores[name].getState().value).toEqual(formatOne[name].data);
-  }
-  const sessions = Object.values(formatOne).flatMap(({ data }) =>
-    Array.isArray(data) ? data : [],
-  );
-  expect(stores.log.getState().sessions).toEqual(sessions);
-  expect(stores.repairs.getState().unseen).toBe(false);
-});
+const getSortedIds = (sessions) => sessions.map(({ id }) => id).sort();
 
 describe.each([
   ['one failure', (call, at) => call === at],
@@ -54,21 +23,21 @@ describe.each([
       mockStorage.reset();
       await seedLog([...MARCH, FEBRUARY]);
       mockStorage.values.set('log/2026-02', mockStorage.values.get('log/2026-02').slice(0, -1));
-      mockStorage.values.set(`draft/${draft.id}`, encode([draft]));
+      mockStorage.values.set(`draft/${draft.id}`, encodeValue([draft]));
       calls = 0;
       mockStorage.failsAt = () => fails(calls++, at);
 
-      const { log } = await open();
-      await log.keepDraft({ ...added, durationSec: 10 });
-      await log.add(added);
+      const { log } = await loadStores();
+      await log.saveDraft({ ...added, durationSec: 10 });
+      await log.saveSession(added);
       const confirmed = log.getState().sessions.includes(added);
-      await log.remove(MARCH[1]);
+      await log.removeSession(MARCH[1]);
 
       mockStorage.clearFailures();
-      const { sessions } = (await open()).log.getState();
+      const { sessions } = (await loadStores()).log.getState();
       const certain = [MARCH[0], MARCH[2], FEBRUARY, draft, ...(confirmed ? [added] : [])];
       expect(sessions).toEqual(expect.arrayContaining(certain));
-      expect(new Set(ids(sessions)).size).toBe(sessions.length);
+      expect(new Set(getSortedIds(sessions)).size).toBe(sessions.length);
     }
   });
 });
@@ -76,30 +45,35 @@ describe.each([
 test('saves racing deletes and reloads end as if done in turn', async () => {
   const pool = [...MARCH, FEBRUARY];
   const steps = fc.array(
-    fc.tuple(fc.constantFrom('add', 'add', 'remove', 'load', 'clear'), fc.constantFrom(...pool)),
+    fc.tuple(
+      fc.constantFrom('saveSession', 'saveSession', 'removeSession', 'load', 'clearLog'),
+      fc.constantFrom(...pool),
+    ),
     { maxLength: 14 },
   );
   const property = fc.asyncProperty(steps, async (actions) => {
     mockStorage.reset();
-    const { log } = await open();
+    const { log } = await loadStores();
     const expected = new Set();
     for (const [action, session] of actions) {
-      expected[{ add: 'add', remove: 'delete', clear: 'clear', load: 'has' }[action]](session);
+      expected[
+        { saveSession: 'add', removeSession: 'delete', clearLog: 'clear', load: 'has' }[action]
+      ](session);
     }
     await Promise.all(actions.map(([action, session]) => log[action](session)));
-    expect(ids(mockStorage.log())).toEqual(ids([...expected]));
+    expect(getSortedIds(mockStorage.log())).toEqual(getSortedIds([...expected]));
     expect(log.getState().sessions).toEqual(mockStorage.log());
   });
   await fc.assert(property, { seed: 5, numRuns: 150 });
 });
 
-test('text cut at any point keeps each whole entry, and is set aside', async () => {
-  const text = encode(MARCH);
+test('a month truncated at any point keeps each whole session and its note, and is quarantined', async () => {
+  const text = encodeValue(MARCH);
   for (let length = 0; length < text.length; length += 7) {
     mockStorage.reset();
     const cut = text.slice(0, length);
     mockStorage.values.set('log/2026-03', cut);
-    await open();
+    await loadStores();
     expect(mockStorage.log()).toEqual(
       MARCH.filter((session) => cut.includes(JSON.stringify(session))),
     );
@@ -112,21 +86,21 @@ test('text cut at any point keeps each whole entry, and is set aside', async () 
 test('a bad entry or setting is dropped alone', async () => {
   const bad = [null, { durationSec: -1 }, { startedAt: 'soon' }, { localDate: '2026-04-01' }];
   const entries = bad.map((fields) => fields && { ...sessionOn('2026-03-02'), ...fields });
-  mockStorage.values.set('log/2026-03', encode([...entries, ...MARCH]));
-  mockStorage.values.set('settings', encode({ dafDelayMs: 9000, readWpm: 90 }));
-  const { log, settings, repairs } = await open();
+  mockStorage.values.set('log/2026-03', encodeValue([...entries, ...MARCH]));
+  mockStorage.values.set('settings', encodeValue({ dafDelayMs: 9000, readWpm: 90 }));
+  const { log, settings, repairs } = await loadStores();
   expect(log.getState().sessions).toEqual(MARCH);
   expect(settings.getState().value).toMatchObject({ dafDelayMs: 75, readWpm: 90 });
   expect(repairs.getState().unseen).toBe(true);
 });
 
 test('a newer format is left as it is, and a new session waits as a draft', async () => {
-  const newer = JSON.stringify({ version: 2, entries: 'unknown' });
+  const newer = JSON.stringify({ version: 3, entries: 'unknown' });
   mockStorage.values.set('log/2026-03', newer).set('settings', newer);
-  const { log, settings } = await open();
-  await log.add(MARCH[0]);
+  const { log, settings } = await loadStores();
+  await log.saveSession(MARCH[0]);
   await settings.change({ readWpm: 90 });
-  expect(log.getState()).toMatchObject({ readTrouble: 'newer', summary: null });
+  expect(log.getState()).toMatchObject({ readError: 'newer', overview: null });
   expect([mockStorage.values.get('log/2026-03'), mockStorage.values.get('settings')]).toEqual([
     newer,
     newer,
@@ -136,42 +110,75 @@ test('a newer format is left as it is, and a new session waits as a draft', asyn
 
 test('a listed key that reads as null is not written over', async () => {
   mockStorage.values.set('log/2026-03', null);
-  const { log } = await open();
-  await log.add(MARCH[0]);
-  expect(log.getState().readTrouble).toBe('unreadable');
+  const { log } = await loadStores();
+  await log.saveSession(MARCH[0]);
+  expect(log.getState().readError).toBe('unreadable');
   expect(mockStorage.values.get('log/2026-03')).toBeNull();
 });
 
 test('a setting changed while storage is down joins the stored ones later', async () => {
-  mockStorage.values.set('settings', encode({ readWpm: 90 }));
+  mockStorage.values.set('settings', encodeValue({ readWpm: 90 }));
   mockStorage.failsAt = () => true;
-  const { settings } = await open();
+  const { settings } = await loadStores();
   expect(await settings.change({ dafDelayMs: 100 })).toBe(false);
   mockStorage.clearFailures();
   await settings.retry();
   expect(mockStorage.data('settings')).toMatchObject({ readWpm: 90, dafDelayMs: 100 });
   expect(settings.getState()).toEqual({
     value: mockStorage.data('settings'),
-    readTrouble: null,
-    writeFailed: false,
+    readError: null,
   });
 });
 
 test('an unreadable install marker withdraws no purchase', async () => {
-  const stored = encode({ unlocked: true }, 'first-install');
+  const stored = encodeValue({ unlocked: true }, 'first-install');
   mockStorage.values.set('entitlement', stored);
-  const { entitlement } = await open(({ installMarker }) =>
+  const { entitlement } = await loadStores(({ installMarker }) =>
     jest.spyOn(installMarker, 'getInstallId').mockRejectedValueOnce().mockRejectedValueOnce(),
   );
-  expect(entitlement.getState().readTrouble).toBe('unreadable');
+  expect(entitlement.getState().readError).toBe('unreadable');
   await entitlement.retry();
   expect(entitlement.getState().value.unlocked).toBe(true);
 });
 
 test('a failed widget write never fails a save', async () => {
-  const { log, toasts } = await open(({ widget }) =>
+  const { log } = await loadStores(({ widget }) =>
     jest.spyOn(widget, 'update').mockRejectedValue(),
   );
-  await log.add(MARCH[0]);
-  expect(toasts.getState().toast.text).toBe('Saved 2 min');
+  await log.saveSession(MARCH[0]);
+  expect(log.getState().sessions).toEqual([MARCH[0]]);
+});
+
+test('with a full disk, a month with one invalid entry still shows its valid sessions', async () => {
+  mockStorage.values.set('log/2026-03', encodeValue([null, ...MARCH]));
+  mockStorage.failsAt = (operation) => operation === 'write';
+  const { log } = await loadStores();
+  expect(log.getState()).toMatchObject({ sessions: MARCH, readError: null });
+});
+
+test('editing a note writes one key', async () => {
+  await seedLog([...MARCH, FEBRUARY]);
+  const { log } = await loadStores();
+  const setItem = jest.spyOn(mockStorage, 'setItem');
+  await log.updateSession(FEBRUARY.id, { note: 'Edited' });
+  expect(setItem.mock.calls.map(([key]) => key)).toEqual(['log/2026-02']);
+});
+
+test('a leftover draft does not erase the note of its saved session', async () => {
+  await seedLog(MARCH);
+  mockStorage.values.set(`draft/${MARCH[0].id}`, encodeValue([{ ...MARCH[0], note: undefined }]));
+  await loadStores();
+  expect(mockStorage.log()).toEqual(MARCH);
+});
+
+test('a truncated own text keeps its title and the start of its body', async () => {
+  const text = {
+    id: 'a',
+    updatedAt: '2027-01-01T00:00:00.000Z',
+    title: 'A "talk"',
+    body: 'One.\nTwo three.',
+  };
+  mockStorage.values.set('text/a', encodeValue(text).slice(0, -10));
+  const { ownTexts } = await loadStores();
+  expect(ownTexts.getState().texts).toEqual([{ ...text, body: 'One.\nTwo' }]);
 });

@@ -1,4 +1,4 @@
-import { NO_DETAILS } from '@/lib/records';
+import { DEFAULT_SESSION_DETAILS } from '@/lib/schemas';
 
 let made = 0;
 
@@ -9,7 +9,7 @@ export function sessionOn(localDate, fields = {}) {
     startedAt: new Date(`${localDate}T09:30:00`).toISOString(),
     localDate,
     durationSec: 120,
-    ...NO_DETAILS,
+    ...DEFAULT_SESSION_DETAILS,
     delayMs: 75,
     ...fields,
   };

@@ -1,116 +1,71 @@
 import * as v from 'valibot';
 
-import { newestFirst, withoutSession, withSession } from '@/lib/log/sessions';
-import { CalibrationSchema, EntitlementSchema, type Session, SettingsSchema } from '@/lib/records';
-import { decodeFields, decodeSessions } from '@/lib/storedText';
+import {
+  CalibrationSchema,
+  EntitlementSchema,
+  SettingsSchema,
+  SyllablesSchema,
+} from '@/lib/schemas';
+import { decodeRecord } from '@/lib/storage/serialization';
 
 import type { InstallMarker } from '../InstallMarker';
-import { createShelf, SET_ASIDE, type Slot } from './shelf';
+import { createBulkReader } from './bulkReader';
+import { createKeyValueStore, type StorageEntry } from './keyValueStore';
+import { createLogRepository } from './logRepository';
+import { createTextRepository } from './textRepository';
 
-const LOG = 'log/';
-const DRAFT = 'draft/';
-const MONTHS_BETWEEN_BREATHS = 12;
+export type RecordKey = 'settings' | 'calibration' | 'entitlement' | 'syllables';
 
 export interface StoredRecord<Value> {
-  empty: Value;
+  key: RecordKey;
+  defaultValue: Value;
   read(): Promise<Value>;
   patch(fields: Partial<Value>): Promise<void>;
+  /** Overwrites the stored value without reading it. */
+  replace(value: Value): Promise<void>;
 }
 
-interface LogContents {
-  sessions: Session[];
-  /** Sessions that an earlier launch did not get to save. */
-  drafts: Session[];
-  /** One for each key that could not be read. */
-  errors: unknown[];
-}
-
-const sessionsAt = (key: string): Slot<Session[]> => ({
-  key,
-  empty: [],
-  decode: (text) => decodeSessions(text, key.split(LOG)[1]),
-});
-const monthOf = (session: Session) => sessionsAt(LOG + session.localDate.slice(0, 7));
-const draftOf = (session: Session) => sessionsAt(DRAFT + session.id);
-
-/** Every read and write of stored data, one at a time in the order asked. */
+/** Every read and write of stored data, one at a time in call order. */
 export function createRepository(installMarker: InstallMarker, onRepair: () => void) {
-  const shelf = createShelf(onRepair);
+  const store = createKeyValueStore(onRepair);
+  const reader = createBulkReader(store);
+  const { createTransaction } = store;
 
-  // A draft written since launch belongs to practice that is still going, or still in memory.
-  const ownDrafts = new Set<string>();
-
-  let lastJob: Promise<unknown> = Promise.resolve();
-  function queued<Args extends unknown[], Result>(job: (...args: Args) => Promise<Result>) {
-    return (...args: Args) => {
-      const result = lastJob.then(() => job(...args));
-      lastJob = result.catch(() => undefined);
-      return result;
-    };
-  }
-
-  function record<Value>(
-    key: string,
+  function createRecord<Value>(
+    key: RecordKey,
     schema: v.GenericSchema<unknown, Value>,
-    belongsTo: 'person' | 'install',
+    scope: 'user' | 'install',
   ): StoredRecord<Value> {
-    const empty = v.parse(schema, {});
-    const slot = async (): Promise<Slot<Value>> => {
-      const installId = belongsTo === 'install' ? await installMarker.getInstallId() : undefined;
-      return { key, empty, installId, decode: (text) => decodeFields(text, schema, installId) };
-    };
+    const defaultValue = v.parse(schema, {});
+    async function getEntry(): Promise<StorageEntry<Value>> {
+      const installId = scope === 'install' ? await installMarker.getInstallId() : undefined;
+      return {
+        key,
+        defaultValue,
+        installId,
+        decode: (item) => decodeRecord(item, schema, installId),
+      };
+    }
     return {
-      empty,
-      read: queued(async () => shelf.read(await slot())),
-      patch: queued(async (fields: Partial<Value>) =>
-        shelf.change(await slot(), (value) => ({ ...value, ...fields })),
+      key,
+      defaultValue,
+      read: createTransaction(async () => store.readValue(await getEntry())),
+      patch: createTransaction(async (fields: Partial<Value>) =>
+        store.updateValue(await getEntry(), (value) => ({ ...value, ...fields })),
       ),
+      replace: createTransaction(async (value: Value) => store.writeValue(await getEntry(), value)),
     };
   }
 
   return {
-    settings: record('settings', SettingsSchema, 'person'),
-    calibration: record('calibration', CalibrationSchema, 'install'),
-    entitlement: record('entitlement', EntitlementSchema, 'install'),
-
-    readLog: queued(async () => {
-      const log: LogContents = { sessions: [], drafts: [], errors: [] };
-      const noteError = (error: unknown) => {
-        log.errors.push(error);
-        return [];
-      };
-      const stored = await shelf.keysUnder(LOG, DRAFT).catch(noteError);
-      const keys = stored.filter((key) => !ownDrafts.has(key));
-      for (const [index, key] of keys.sort().reverse().entries()) {
-        const sessions = await shelf.read(sessionsAt(key)).catch(noteError);
-        (key.startsWith(LOG) ? log.sessions : log.drafts).push(...sessions.sort(newestFirst));
-        // Lets taps through while years of log are checked.
-        if ((index + 1) % MONTHS_BETWEEN_BREATHS === 0) await new Promise((go) => setTimeout(go));
-      }
-      return log;
-    }),
-
-    writeDraft: queued((session: Session) => {
-      ownDrafts.add(draftOf(session).key);
-      return shelf.write(draftOf(session), [session]);
-    }),
-
-    addSession: queued(async (session: Session) => {
-      await shelf.change(monthOf(session), (month) => withSession(month, session));
-      // A draft left behind does no harm: saving it again changes nothing.
-      await shelf.remove(draftOf(session).key).catch(() => undefined);
-    }),
-
-    removeSession: queued(async (session: Session) => {
-      await shelf.remove(draftOf(session).key);
-      await shelf.change(monthOf(session), (month) => withoutSession(month, session));
-    }),
-
-    clearLog: queued(async () => {
-      for (const key of await shelf.keysUnder(LOG, DRAFT, SET_ASIDE + LOG, SET_ASIDE + DRAFT)) {
-        await shelf.remove(key);
-      }
-    }),
+    settings: createRecord('settings', SettingsSchema, 'user'),
+    syllables: createRecord('syllables', SyllablesSchema, 'user'),
+    calibration: createRecord('calibration', CalibrationSchema, 'install'),
+    entitlement: createRecord('entitlement', EntitlementSchema, 'install'),
+    log: createLogRepository(store, reader),
+    texts: createTextRepository(store, reader, 'text/'),
+    textDrafts: createTextRepository(store, reader, 'text-draft/'),
+    skipFailedKeys: createTransaction(reader.skipFailedKeys),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { Subscribe } from '@/types/subscription';
 
-export function createSignal<Value>() {
+export function createEmitter<Value>() {
   const listeners = new Set<(value: Value) => void>();
   const subscribe: Subscribe<Value> = (listener) => {
     listeners.add(listener);
