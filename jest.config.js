@@ -25,7 +25,7 @@ module.exports = {
   projects: [
     {
       displayName: 'logic',
-      testMatch: ['<rootDir>/test/{lib,content,storage,native}/**/*.test.js'],
+      testMatch: ['<rootDir>/test/{lib,content,storage,stores,native}/**/*.test.js'],
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
       transformIgnorePatterns: ['/node_modules/(?!(cmu-pronouncing-dictionary|expo)/)'],
     },

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 
+import { createEmitter } from '@/lib/emitter';
 import type { MicrophonePermission, LifecycleState } from '@/services/device';
 import type { OutputKind } from '@/types/audio';
 import type { Subscribe } from '@/types/subscription';
@@ -18,13 +19,15 @@ export interface PhoneState {
   screenReader: boolean;
   platform: 'ios' | 'android';
   hasVibrator: boolean;
+  fontScale: number;
   /** Null follows the host's time zone. */
   utcOffsetMinutes: number | null;
   uses24HourClock: boolean;
 
   latencyMs: number;
   earbudAtMicrophone: boolean;
-  microphoneTaken: boolean;
+  /** Which streams deliver exact silence. */
+  silentInput: 'none' | 'all' | 'headset' | 'mmap';
   /** What the simulated person is saying, and since when. */
   voice: { name: VoiceName; since: number } | null;
 
@@ -52,11 +55,12 @@ export function createPhone(initial: Partial<PhoneState> = {}) {
     screenReader: false,
     platform: 'ios',
     hasVibrator: true,
+    fontScale: 1,
     utcOffsetMinutes: null,
     uses24HourClock: true,
     latencyMs: 18,
     earbudAtMicrophone: true,
-    microphoneTaken: false,
+    silentInput: 'none',
     voice: null,
     storeScript: 'purchased',
     storeDelayMs: 300,
@@ -77,7 +81,7 @@ export function createPhone(initial: Partial<PhoneState> = {}) {
 
   const say = (name: VoiceName) => store.setState({ voice: { name, since: performance.now() } });
 
-  return { ...store, onChangeOf, say };
+  return { ...store, onChangeOf, say, backPresses: createEmitter<void>() };
 }
 
 export type Phone = ReturnType<typeof createPhone>;

@@ -1,12 +1,12 @@
 import type { Services } from '@/services/Services';
 
 import { createEngine, type Hardware } from './audio/engine';
-import { simulatedHardware } from './audio/simulated';
+import { createSimulatedHardware } from './audio/simulated';
 import { createBilling } from './billing';
 import type { Phone } from './phone';
 
 /** Every service, backed by the scripted phone. */
-export function createStandIns(phone: Phone, hardware: Hardware = simulatedHardware(phone)) {
+export function createStandIns(phone: Phone, hardware: Hardware = createSimulatedHardware(phone)) {
   const { getState, setState } = phone;
   return {
     engine: createEngine(phone, hardware),
@@ -48,6 +48,8 @@ export function createStandIns(phone: Phone, hardware: Hardware = simulatedHardw
         getState().utcOffsetMinutes ?? -new Date(epochMs).getTimezoneOffset(),
       uses24HourClock: () => getState().uses24HourClock,
     },
+    backButton: { intercept: phone.backPresses.subscribe },
+    fontScale: { current: () => getState().fontScale, onChange: phone.onChangeOf('fontScale') },
     widget: { update: async (widget) => setState({ widget }) },
     installMarker: {
       getInstallId: async () => getState().installId,

@@ -1,11 +1,17 @@
+import { createEmitter } from '@/lib/emitter';
 import { isHeadphones } from '@/lib/route';
-import type { DelayEngine, EngineFault, OpenResult, StreamOptions } from '@/services/DelayEngine';
+import type {
+  DelayEngine,
+  EngineFault,
+  EngineMode,
+  OpenResult,
+  StreamOptions,
+} from '@/services/DelayEngine';
 import type { AudioRoute, InputBatch, StreamPosition } from '@/types/audio';
 
 import type { Phone } from '../phone';
-import { createSignal } from '../signal';
 
-/** One opening of a microphone and an output. */
+/** One opening of a microphone, an output or both. */
 export interface Stream extends Pick<DelayEngine, 'setOutputConfig' | 'play' | 'close'> {
   sampleRate: number;
 }
@@ -19,77 +25,84 @@ export interface StreamEvents {
 export interface Hardware {
   askPermission(): Promise<boolean>;
   openStream(options: StreamOptions, events: StreamEvents): Promise<Stream>;
-  /** Awaited before any sound, for hardware that cannot see its own route. */
+  /** Awaited before any echo, for hardware that cannot detect its own route. */
   confirmRoute?(): Promise<void>;
 }
 
-/** What a phone's shell does around its streams: routes, refusals and closing by itself. */
+/** What a phone's shell does around its streams: routes, refusals and closing on a fault. */
 export function createEngine(phone: Phone, hardware: Hardware) {
-  const inputs = createSignal<InputBatch>();
-  const positions = createSignal<StreamPosition>();
-  const faults = createSignal<EngineFault>();
-  let current: { duplex: boolean; stream?: Stream } | null = null;
+  const routes = createEmitter<AudioRoute>();
+  const inputs = createEmitter<InputBatch>();
+  const positions = createEmitter<StreamPosition>();
+  const faults = createEmitter<EngineFault>();
+  let activeSession: { mode: EngineMode; stream?: Stream } | null = null;
 
-  function route(): AudioRoute {
+  function getRoute(): AudioRoute {
     const { route: output, outputName } = phone.getState();
     return { output, outputName, input: isHeadphones(output) ? 'external' : 'built-in' };
   }
 
+  const getOutputStream = () =>
+    activeSession?.mode === 'input' ? undefined : activeSession?.stream;
+
   async function close() {
-    const stream = current?.stream;
-    current = null;
+    const stream = activeSession?.stream;
+    activeSession = null;
     phone.setState({ engineOpen: false });
     await stream?.close();
   }
 
   function fail(fault: EngineFault) {
-    if (!current?.stream) return;
+    if (!activeSession?.stream) return;
     void close();
     faults.emit(fault);
   }
 
-  const output = () => (current?.duplex ? current.stream : undefined);
+  function handleRouteChange() {
+    if (getOutputStream()) fail('route');
+    routes.emit(getRoute());
+  }
 
-  phone.onChangeOf('route')(() => current?.duplex && fail('route'));
-  phone.onChangeOf('appLifecycle')(
-    (appLifecycle) => appLifecycle === 'background' && fail('background'),
-  );
+  async function open(options: StreamOptions): Promise<OpenResult> {
+    void close();
+    const session: NonNullable<typeof activeSession> = { mode: options.mode };
+    const isActive = () => activeSession === session;
+    const isMisrouted = () => session.mode === 'duplex' && !isHeadphones(getRoute().output);
+    activeSession = session;
+    if (session.mode === 'duplex') await hardware.confirmRoute?.();
+    if (isMisrouted()) return { opened: false, fault: 'route' };
+
+    const stream = await hardware
+      .openStream(options, {
+        onInput: (batch) => isActive() && inputs.emit(batch),
+        onPosition: (position) => isActive() && positions.emit(position),
+        onFault: (fault) => isActive() && fail(fault),
+      })
+      .catch(() => undefined);
+    if (!stream || !isActive() || isMisrouted()) {
+      await stream?.close();
+      return { opened: false, fault: isMisrouted() ? 'route' : 'failed' };
+    }
+    session.stream = stream;
+    phone.setState({ engineOpen: true });
+    return { opened: true, sampleRate: stream.sampleRate };
+  }
+
+  phone.onChangeOf('route')(handleRouteChange);
+  phone.onChangeOf('outputName')(handleRouteChange);
+  phone.onChangeOf('appLifecycle')((state) => state === 'background' && fail('background'));
 
   const engine: DelayEngine = {
     supportsMmap: phone.getState().platform === 'android',
-    onPosition: positions.subscribe,
-    getRoute: async () => route(),
-    onRouteChange: (listener) => phone.onChangeOf('route')(() => listener(route())),
+    getRoute: async () => getRoute(),
+    onRouteChange: routes.subscribe,
     onFault: faults.subscribe,
     onInput: inputs.subscribe,
+    onPosition: positions.subscribe,
+    open,
     close,
-    setOutputConfig: (config) => output()?.setOutputConfig(config),
-    play: async (samples) => output()?.play(samples) ?? null,
-
-    async open(options): Promise<OpenResult> {
-      void close();
-      const opening: NonNullable<typeof current> = { duplex: options.mode === 'duplex' };
-      const isCurrent = () => current === opening;
-      const misrouted = () => opening.duplex && !isHeadphones(route().output);
-      current = opening;
-      if (opening.duplex) await hardware.confirmRoute?.();
-      if (misrouted()) return { opened: false, fault: 'route' };
-
-      const stream = await hardware
-        .openStream(options, {
-          onPosition: (position) => isCurrent() && positions.emit(position),
-          onInput: (batch) => isCurrent() && inputs.emit(batch),
-          onFault: (fault) => isCurrent() && fail(fault),
-        })
-        .catch(() => undefined);
-      if (!stream || !isCurrent() || misrouted()) {
-        await stream?.close();
-        return { opened: false, fault: misrouted() ? 'route' : 'failed' };
-      }
-      opening.stream = stream;
-      phone.setState({ engineOpen: true });
-      return { opened: true, sampleRate: stream.sampleRate };
-    },
+    setOutputConfig: (config) => getOutputStream()?.setOutputConfig(config),
+    play: async (samples) => getOutputStream()?.play(samples) ?? null,
   };
 
   return { ...engine, fail };

@@ -1,19 +1,19 @@
 /** Time spent running, on a monotonic clock. */
 export interface Stopwatch {
-  bankedMs: number;
+  accumulatedMs: number;
   runningSince: number | null;
 }
 
-export const ZEROED: Stopwatch = { bankedMs: 0, runningSince: null };
+export const RESET_STOPWATCH: Stopwatch = { accumulatedMs: 0, runningSince: null };
 
-export function elapsedMs({ bankedMs, runningSince }: Stopwatch, now: number): number {
-  return bankedMs + (runningSince === null ? 0 : now - runningSince);
+export function getElapsedMs({ accumulatedMs, runningSince }: Stopwatch, now: number): number {
+  return accumulatedMs + (runningSince === null ? 0 : now - runningSince);
 }
 
-export function started(stopwatch: Stopwatch, now: number): Stopwatch {
-  return { bankedMs: elapsedMs(stopwatch, now), runningSince: now };
+export function startStopwatch(stopwatch: Stopwatch, now: number): Stopwatch {
+  return { accumulatedMs: getElapsedMs(stopwatch, now), runningSince: now };
 }
 
-export function halted(stopwatch: Stopwatch, now: number): Stopwatch {
-  return { bankedMs: elapsedMs(stopwatch, now), runningSince: null };
+export function pauseStopwatch(stopwatch: Stopwatch, now: number): Stopwatch {
+  return { accumulatedMs: getElapsedMs(stopwatch, now), runningSince: null };
 }

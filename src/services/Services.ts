@@ -2,7 +2,15 @@ import { createContext, use } from 'react';
 
 import type { BillingService } from './BillingService';
 import type { DelayEngine } from './DelayEngine';
-import type { Announcer, AppLifecycle, MicrophoneAccess, SystemClock, Vibration } from './device';
+import type {
+  Announcer,
+  AppLifecycle,
+  BackButton,
+  FontScale,
+  MicrophoneAccess,
+  SystemClock,
+  Vibration,
+} from './device';
 import type { InstallMarker } from './InstallMarker';
 import type { StreakWidget } from './StreakWidget';
 
@@ -14,6 +22,8 @@ export interface Services {
   vibration: Vibration;
   announcer: Announcer;
   clock: SystemClock;
+  backButton: BackButton;
+  fontScale: FontScale;
   billing: BillingService;
   widget: StreakWidget;
   installMarker: InstallMarker;

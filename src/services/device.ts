@@ -41,3 +41,15 @@ export interface SystemClock {
   getUtcOffsetMinutes(epochMs: number): number;
   uses24HourClock(): boolean;
 }
+
+/** Android's Back button or gesture. */
+export interface BackButton {
+  /** While subscribed, Back calls the newest listener and does not navigate. */
+  intercept: Subscribe<void>;
+}
+
+/** The system's text size, where 1 is the default. */
+export interface FontScale {
+  current(): number;
+  onChange: Subscribe<number>;
+}

@@ -3,6 +3,9 @@ export type HeadphoneKind = 'wired' | 'usb';
 
 export type OutputKind = HeadphoneKind | 'bluetooth' | 'speaker' | 'other';
 
+/** `probe` is calibration's measurement, and `listen` is easy onset's input. */
+export type StreamPurpose = 'echo' | 'probe' | 'listen' | 'tick';
+
 /** Where sound would go and come from right now, whatever else is paired. */
 export interface AudioRoute {
   output: OutputKind;

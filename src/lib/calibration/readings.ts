@@ -1,12 +1,14 @@
-export const READINGS_NEEDED = 5;
+import { getMedian } from '../statistics';
 
-/** Audio streams open a burst or two apart from one time to the next. */
-const AGREEMENT_MS = 12;
+export const REQUIRED_READING_COUNT = 5;
 
-/** The median in whole milliseconds, or null where more than one reading is far from it. */
-export function agreedLatencyMs(readingsMs: number[]): number | null {
-  const median = [...readingsMs].sort((a, b) => a - b)[readingsMs.length >> 1];
+/** The round trip varies by a burst or two between openings. */
+const TOLERANCE_MS = 12;
+
+/** The median in whole milliseconds, or null if more than one reading is an outlier. */
+export function getAgreedLatencyMs(readingsMs: number[]): number | null {
+  const median = getMedian(readingsMs);
   if (median === undefined) return null;
-  const strays = readingsMs.filter((reading) => Math.abs(reading - median) > AGREEMENT_MS);
-  return strays.length > 1 ? null : Math.round(median);
+  const outliers = readingsMs.filter((reading) => Math.abs(reading - median) > TOLERANCE_MS);
+  return outliers.length > 1 ? null : Math.round(median);
 }
