@@ -7,7 +7,9 @@ import type { Services } from '@/services/Services';
 import { billing } from './modules/billing';
 import { delayEngine } from './modules/delay-engine';
 import { announcer } from './modules/device/announcer';
+import { backButton } from './modules/device/backButton';
 import { clock } from './modules/device/clock';
+import { fontScale } from './modules/device/fontScale';
 import { microphone } from './modules/device/microphone';
 import { appLifecycle } from './modules/device/appLifecycle';
 import { vibration } from './modules/device/vibration';
@@ -21,6 +23,8 @@ const services: Services = {
   vibration,
   announcer,
   clock,
+  backButton,
+  fontScale,
   billing,
   widget: streakWidget,
   installMarker,

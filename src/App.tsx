@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { AppProviders } from '@/components/app/AppProviders';
+import { TouchBlocker } from '@/components/app/TouchBlocker';
 import { Toast } from '@/components/ui';
+import { useResultToasts } from '@/hooks/app/useResultToasts';
 import { useStartUp } from '@/hooks/app/useStartUp';
 import { useSystemSync } from '@/hooks/app/useSystemSync';
 import { usePurchaseToast } from '@/hooks/unlock/usePurchaseToast';
@@ -16,6 +18,7 @@ function Screens() {
   const ready = useStartUp();
   const [recovered, setRecovered] = useState(false);
   useSystemSync();
+  useResultToasts();
   usePurchaseToast();
 
   return (
@@ -24,6 +27,7 @@ function Screens() {
         {ready && <Navigator fromHome={recovered} />}
       </ErrorBoundary>
       <Toast />
+      <TouchBlocker />
     </AppProviders>
   );
 }

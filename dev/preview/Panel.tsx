@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { createRepository } from '@/services/storage/repository';
 
 import { type Phone, type PhoneState, ROUTES, STORE_SCRIPTS } from '../phone';
-import { SAMPLE_LOGS, sampleLog, type SampleName } from '../sampleLog';
+import { SAMPLE_LOGS, buildSampleLog, type SampleName } from '../sampleLog';
 import { seedLog } from '../seed';
 import { reinstall } from './install';
 import { Readouts } from './Readouts';
@@ -44,8 +44,8 @@ export function Panel({ phone, services, realAudio }: Preview) {
   const [tablet, setTablet] = useState(false);
 
   async function replaceLog(name: SampleName) {
-    await createRepository(services.installMarker, () => undefined).clearLog();
-    await seedLog(sampleLog(name, new Date()));
+    await createRepository(services.installMarker, () => undefined).log.clearLog();
+    await seedLog(buildSampleLog(name, new Date()));
     location.reload();
   }
 

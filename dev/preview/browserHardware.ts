@@ -20,7 +20,11 @@ export function browserHardware(phone: Phone, routeIsKnown: boolean): Hardware {
           () => false,
         ),
     async confirmRoute() {
-      confirmed ||= await askAboutHeadphones();
+      if (confirmed) return;
+      // Like a system dialog, so that the engine's open timeout does not run meanwhile.
+      phone.setState({ appLifecycle: 'inactive' });
+      confirmed = await askAboutHeadphones();
+      phone.setState({ appLifecycle: 'active' });
       if (!confirmed) phone.setState({ route: 'speaker' });
     },
   };

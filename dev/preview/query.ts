@@ -11,6 +11,7 @@ const QuerySchema = v.partial(
     store: v.picklist(STORE_SCRIPTS),
     log: v.picklist(['two-days', 'week', 'decade']),
     unlocked: v.picklist(['0', '1']),
+    text: v.picklist(['100', '150', '200']),
     panel: v.picklist(['0', '1']),
   }),
 );

@@ -3,11 +3,12 @@ import { getCalendars } from 'expo-localization';
 import type { OutputKind } from '@/types/audio';
 
 import { createPhone } from '../phone';
-import { sampleLog } from '../sampleLog';
+import { buildSampleLog } from '../sampleLog';
 import { logIsEmpty, seedLog, seedUnlock } from '../seed';
 import { createStandIns } from '../standIns';
 import { browserHardware, hasMicrophone } from './browserHardware';
 import { rememberInstall } from './install';
+import { polyfillFocusedInput } from './polyfillFocusedInput';
 import { takeQuery } from './query';
 import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
@@ -19,11 +20,14 @@ export async function setUpPreview() {
     permission: query.mic ?? 'undetermined',
     uses24HourClock: getCalendars()[0].uses24hourClock ?? true,
     ...(query.route && { route: query.route }),
+    ...(query.text && { fontScale: Number(query.text) / 100 }),
     ...(query.store && { storeScript: query.store }),
     ...(query.latency !== undefined && { latencyMs: query.latency }),
   });
   rememberInstall(phone);
   suppressClickAfterDrag();
+  polyfillFocusedInput();
+  addEventListener('keyup', ({ key }) => key === 'Escape' && phone.backPresses.emit());
   document.addEventListener('visibilitychange', () =>
     phone.setState({ appLifecycle: document.hidden ? 'background' : 'active' }),
   );
@@ -33,7 +37,7 @@ export async function setUpPreview() {
     phone,
     realAudio ? browserHardware(phone, routeIsKnown) : undefined,
   );
-  if (query.log && (await logIsEmpty())) await seedLog(sampleLog(query.log, new Date()));
+  if (query.log && (await logIsEmpty())) await seedLog(buildSampleLog(query.log, new Date()));
   if (query.unlocked === '1') await seedUnlock(services.installMarker);
 
   Object.assign(window, {

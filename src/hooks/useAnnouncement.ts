@@ -5,9 +5,9 @@ import { useStores } from './useStores';
 
 /** Has a screen reader say a message when it appears or changes, unless its screen is covered. */
 export function useAnnouncement(message: string) {
-  const { cues } = useStores();
+  const { announcements } = useStores();
   const navigation = useNavigation();
   useEffect(() => {
-    if (navigation.isFocused()) cues.announce(message, { queue: true });
-  }, [cues, navigation, message]);
+    if (navigation.isFocused()) announcements.announce(message, { queue: true });
+  }, [announcements, navigation, message]);
 }

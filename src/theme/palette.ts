@@ -59,3 +59,13 @@ export function tint(colour: string, opacity: number): string {
       .padStart(2, '0')
   );
 }
+
+/** The light theme's opaque fills, since a translucent tint over the bloom turns grey. */
+export const LIGHT_FILLS: Record<string, string> = {
+  [LIGHT.daf]: '#e9e2ff',
+  [LIGHT.paced]: '#dfebff',
+  [LIGHT.onset]: '#dcf6ec',
+  [LIGHT.read]: '#ffe3ed',
+  [LIGHT.warning]: '#fff3d6',
+  [LIGHT.danger]: '#ffe5e5',
+};

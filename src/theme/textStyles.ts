@@ -11,7 +11,7 @@ export const FONT_FILES = {
   MonaExtraBold: MonaSans_800ExtraBold,
 };
 
-const face = (
+const createTextStyle = (
   fontFamily: keyof typeof FONT_FILES,
   fontSize: number,
   lineHeight: number,
@@ -19,18 +19,19 @@ const face = (
 ) => ({ fontFamily, fontSize, lineHeight, letterSpacing });
 
 export const TEXT_STYLES = {
-  figure: face('MonaExtraBold', 44, 52, -1.5),
-  title: face('MonaExtraBold', 32, 40, -0.8),
-  heading: face('MonaExtraBold', 25, 31, -0.5),
-  sentence: face('MonaBold', 29, 42, -0.3),
-  reading: face('MonaRegular', 24, 36),
-  subheading: face('MonaBold', 19, 25, -0.3),
-  action: face('MonaSemiBold', 17, 22),
-  strong: face('MonaSemiBold', 15.5, 21),
-  body: face('MonaRegular', 15.5, 22),
-  small: face('MonaRegular', 13.5, 19),
-  smallStrong: face('MonaSemiBold', 13, 18),
-  caps: { ...face('MonaBold', 12, 16, 1.2), textTransform: 'uppercase' as const },
+  figure: createTextStyle('MonaExtraBold', 44, 52, -1.5),
+  title: createTextStyle('MonaExtraBold', 32, 40, -0.8),
+  heading: createTextStyle('MonaExtraBold', 25, 31, -0.5),
+  sentence: createTextStyle('MonaBold', 28, 40, -0.3),
+  question: createTextStyle('MonaBold', 25, 32, -0.4),
+  reading: createTextStyle('MonaRegular', 24, 36),
+  subheading: createTextStyle('MonaBold', 19, 25, -0.3),
+  action: createTextStyle('MonaSemiBold', 17, 22),
+  strong: createTextStyle('MonaSemiBold', 15.5, 21),
+  body: createTextStyle('MonaRegular', 15.5, 22),
+  small: createTextStyle('MonaRegular', 13.5, 19),
+  smallStrong: createTextStyle('MonaSemiBold', 13, 18),
+  caps: { ...createTextStyle('MonaBold', 12, 16, 1.2), textTransform: 'uppercase' as const },
 };
 
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -23,6 +23,9 @@ jest.mock('react-native-reanimated', () => {
     useDerivedValue: withWorkletCheck(reanimated.useDerivedValue),
   };
 });
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-keep-awake', () => {
   const held = new Set();

@@ -1,18 +1,21 @@
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
-import { type ReactNode, useEffect, useState } from 'react';
-import { Dimensions, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { type ReactNode, useEffect, useState, useSyncExternalStore } from 'react';
+import { Dimensions, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FontScaleContext } from '@/hooks/useFontScale';
 import { FrameContext } from '@/hooks/useFrame';
+import { useServices } from '@/services/Services';
 import { PaletteContext, PALETTES } from '@/theme';
 
-/** Tells the screens what they are shown in: the system's theme, the size and the safe area. */
+/** Provides the system's theme and font scale, the root view's size, the safe area and the keyboard. */
 export function AppProviders({ children }: { children: ReactNode }) {
+  const services = useServices();
   const palette = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useSyncExternalStore(services.fontScale.onChange, services.fontScale.current);
   const [width, setWidth] = useState(() => Dimensions.get('window').width);
   const [height, setHeight] = useState(() => Dimensions.get('window').height);
 
@@ -31,11 +34,13 @@ export function AppProviders({ children }: { children: ReactNode }) {
     >
       <StatusBar style="auto" />
       <SafeAreaProvider>
-        <PaletteContext value={palette}>
-          <FrameContext value={{ width, height }}>
-            <FontScaleContext value={fontScale}>{children}</FontScaleContext>
-          </FrameContext>
-        </PaletteContext>
+        <KeyboardProvider preload={false}>
+          <PaletteContext value={palette}>
+            <FrameContext value={{ width, height }}>
+              <FontScaleContext value={fontScale}>{children}</FontScaleContext>
+            </FrameContext>
+          </PaletteContext>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,14 +1,17 @@
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui';
-import { useStorageTrouble } from '@/hooks/app/useStorageTrouble';
 import { useStores } from '@/hooks/useStores';
-import { retryStorage } from '@/stores/stores';
 
 const WARNINGS = {
   unreadable: {
     title: 'Some saved data could not be read',
     detail: 'Nothing has been changed or deleted.',
+  },
+  skippable: {
+    title: 'Some saved data still cannot be read',
+    detail:
+      'If you go on, unreadable sessions and texts are kept and tried again at each launch. Unreadable settings or calibration start afresh, and Restore brings back the unlock.',
   },
   newer: {
     title: 'Some data is from a newer Andante',
@@ -21,25 +24,28 @@ const WARNINGS = {
 };
 
 export function StorageWarnings() {
-  const stores = useStores();
-  const trouble = useStorageTrouble();
-  const repaired = useStore(stores.repairs, (state) => state.unseen);
+  const { storageRecovery, repairs } = useStores();
+  const { problem, canSkip } = useStore(storageRecovery);
+  const hasUnseenRepair = useStore(repairs, (state) => state.unseen);
+  const retryAction = { label: 'Retry', onPress: storageRecovery.retryAll };
+  const skipAction = { label: 'Go on without it', onPress: storageRecovery.skipUnreadable };
 
   return (
     <>
-      {trouble && (
+      {problem && (
         <Banner
           icon="alert-circle"
-          {...WARNINGS[trouble]}
-          action={{ label: 'Retry', onPress: () => retryStorage(stores) }}
+          {...WARNINGS[canSkip ? 'skippable' : problem]}
+          action={retryAction}
+          secondaryAction={canSkip ? skipAction : undefined}
         />
       )}
-      {repaired && (
+      {hasUnseenRepair && (
         <Banner
           icon="construct"
           title="Some saved data was damaged"
           detail="Everything readable was kept, and the rest was set aside."
-          action={{ label: 'Dismiss', onPress: () => stores.repairs.setState({ unseen: false }) }}
+          action={{ label: 'Dismiss', onPress: () => repairs.setState({ unseen: false }) }}
         />
       )}
     </>

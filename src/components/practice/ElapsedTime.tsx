@@ -1,10 +1,10 @@
 import { AppText } from '@/components/ui';
 import { useElapsedSeconds } from '@/hooks/practice/useElapsedSeconds';
 import { formatTimer } from '@/lib/format';
-import type { PracticeStore } from '@/stores/practiceStore';
+import type { SessionController } from '@/stores/practice/sessionController';
 
-export function ElapsedTime({ practice }: { practice: PracticeStore }) {
-  const seconds = useElapsedSeconds(practice);
+export function ElapsedTime({ session }: { session: SessionController }) {
+  const seconds = useElapsedSeconds(session);
   return (
     <AppText
       variant="subheading"

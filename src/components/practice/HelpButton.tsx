@@ -1,24 +1,21 @@
 import { useState } from 'react';
 
 import { Passages, RoundButton, Sheet } from '@/components/ui';
-import { TOOL_GUIDES } from '@/content/guides';
-import type { Tool } from '@/lib/records';
+import { HELP_TOPICS } from '@/content/guides';
 
-import { TOOLS } from './tools';
-
-export function HelpButton({ tool }: { tool: Tool }) {
-  const [open, setOpen] = useState(false);
-  const { name } = TOOLS[tool];
+export function HelpButton({ topic }: { topic: keyof typeof HELP_TOPICS }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const { title, guide } = HELP_TOPICS[topic];
   return (
     <>
       <RoundButton
-        label={`About ${name}`}
+        label={`About ${title}`}
         icon="information-circle-outline"
-        onPress={() => setOpen(true)}
+        onPress={() => setIsOpen(true)}
       />
-      {open && (
-        <Sheet title={name} onClose={() => setOpen(false)}>
-          <Passages guide={TOOL_GUIDES[tool]} />
+      {isOpen && (
+        <Sheet title={title} onClose={() => setIsOpen(false)}>
+          <Passages guide={guide} />
         </Sheet>
       )}
     </>

@@ -7,21 +7,29 @@ import { GAP } from '@/theme';
 interface Props {
   eyebrow?: string;
   title: string;
+  /** Replaces `title` for a screen reader. */
+  spokenTitle?: string;
   detail: string;
   titleScale?: number;
 }
 
 /** A centred heading between a small label and a line of explanation. */
-export function TitleBlock({ eyebrow, title, detail, titleScale = 1 }: Props) {
-  const { isCompact } = useFrame();
+export function TitleBlock({ eyebrow, title, spokenTitle, detail, titleScale = 1 }: Props) {
+  const { isCompact, textScale } = useFrame();
   return (
-    <View style={styles.lead}>
+    <View style={styles.block}>
       {eyebrow && (
         <AppText variant="caps" tone="accent" centred>
           {eyebrow}
         </AppText>
       )}
-      <AppText variant="heading" role="heading" scale={titleScale * (isCompact ? 0.85 : 1)} centred>
+      <AppText
+        variant="heading"
+        role="heading"
+        aria-label={spokenTitle}
+        scale={titleScale * textScale}
+        centred
+      >
         {title}
       </AppText>
       <AppText variant={isCompact ? 'small' : 'body'} tone="soft" centred>
@@ -32,5 +40,5 @@ export function TitleBlock({ eyebrow, title, detail, titleScale = 1 }: Props) {
 }
 
 const styles = StyleSheet.create({
-  lead: { gap: GAP.small, paddingVertical: GAP.small },
+  block: { gap: GAP.small, paddingVertical: GAP.small },
 });

@@ -5,44 +5,54 @@ import { Row } from '@/components/ui';
 import { useFrame } from '@/hooks/useFrame';
 import { COLUMN_WIDTH, GAP, usePalette } from '@/theme';
 
-/** On a tablet the parts of a tool stay this close together, however tall the screen. */
-const GATHERED_HEIGHT = 620;
+/** In landscape, the maximum height over which a tool's parts are spread. */
+const MAX_PANEL_HEIGHT = 680;
 
 interface Props {
   /** State and warnings. */
   status?: ReactNode;
-  /** Takes the room that is left. */
+  /** Fills the remaining space. */
   stage: ReactNode;
-  controls: ReactNode;
+  controls?: ReactNode;
+  /** Always in view, above `actions`. */
+  pinned?: ReactNode;
   /** Always in view, at the bottom. */
   actions: ReactNode;
-  /** For a stage that can use a tablet's whole height, and its whole width when upright. */
+  /** In landscape, gives `stage` the whole height. */
   largeStage?: boolean;
 }
 
-export function ToolLayout({ status, stage, controls, actions, largeStage }: Props) {
-  const { isWide, isLandscape, isTablet, isCompact, gutter } = useFrame();
+/** Stacks a tool's parts in portrait, and puts the stage beside the rest in landscape. */
+export function ToolLayout({ status, stage, controls, pinned, actions, largeStage }: Props) {
+  const { isLandscape, isTablet, isCompact, gutter } = useFrame();
   const { border } = usePalette();
   const gap = isCompact ? GAP.tight : isTablet ? GAP.page : GAP.medium;
-  const scrolling = {
-    tabIndex: 0,
+  const scrollProps = {
     alwaysBounceVertical: false,
     contentContainerStyle: { flexGrow: 1, paddingHorizontal: gutter, gap },
-  } as const;
+  };
   const footer = (
-    <View style={{ paddingHorizontal: gutter, paddingVertical: isCompact ? GAP.small : GAP.page }}>
+    <View
+      style={{
+        gap,
+        paddingHorizontal: gutter,
+        paddingTop: gap,
+        paddingBottom: isCompact ? GAP.small : gutter,
+      }}
+    >
+      {pinned && <View style={styles.column}>{pinned}</View>}
       <Row style={styles.column}>{actions}</Row>
     </View>
   );
 
-  if (largeStage ? isLandscape : isWide) {
+  if (isLandscape) {
     return (
       <View style={styles.sideBySide}>
-        <View style={[styles.stage, !largeStage && styles.gathered]}>
-          <ScrollView {...scrolling}>{stage}</ScrollView>
+        <View style={[styles.stage, !largeStage && styles.boundedHeight]}>
+          <ScrollView {...scrollProps}>{stage}</ScrollView>
         </View>
-        <View style={[styles.panel, styles.gathered, { borderColor: border }]}>
-          <ScrollView {...scrolling}>
+        <View style={[styles.panel, styles.boundedHeight, { borderColor: border }]}>
+          <ScrollView {...scrollProps}>
             {status}
             <View style={[styles.middle, { gap }]}>{controls}</View>
           </ScrollView>
@@ -54,10 +64,10 @@ export function ToolLayout({ status, stage, controls, actions, largeStage }: Pro
 
   return (
     <>
-      <ScrollView {...scrolling}>
+      <ScrollView {...scrollProps}>
         {status}
         {stage}
-        <View style={[styles.column, { gap }]}>{controls}</View>
+        {controls && <View style={[styles.column, { gap }]}>{controls}</View>}
       </ScrollView>
       {footer}
     </>
@@ -67,7 +77,7 @@ export function ToolLayout({ status, stage, controls, actions, largeStage }: Pro
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   sideBySide: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  gathered: { maxHeight: GATHERED_HEIGHT },
+  boundedHeight: { maxHeight: MAX_PANEL_HEIGHT },
   stage: { flex: 1, height: '100%' },
   panel: { width: '46%', minWidth: 320, maxWidth: 440, height: '100%', borderLeftWidth: 1 },
   middle: { flexGrow: 1, justifyContent: 'center' },

@@ -3,14 +3,14 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useFontScale } from '@/hooks/useFontScale';
 import { TEXT_STYLES, type TextVariant, type Tone, useTone } from '@/theme';
 
-/** Large system text doubles reading sizes; display sizes stop here, or whole words would not fit. */
-const LARGEST_SCALED_SIZE = 48;
+/** The system font scale enlarges no text beyond this size, or whole words would not fit. */
+const MAX_SCALED_FONT_SIZE = 48;
 
 interface Props extends Omit<TextProps, 'allowFontScaling'> {
   variant?: TextVariant;
   tone?: Tone;
   centred?: boolean;
-  /** Figures of one width, for numbers that change in place. */
+  /** Digits of equal width, for numbers that change while displayed. */
   tabular?: boolean;
   scale?: number;
 }
@@ -20,14 +20,13 @@ export function AppText(props: Props) {
   const color = useTone(tone);
   const { fontSize, lineHeight } = TEXT_STYLES[variant];
   const maxMultiplier =
-    props.maxFontSizeMultiplier ?? Math.max(1, LARGEST_SCALED_SIZE / (fontSize * scale));
-  // Android applies maxFontSizeMultiplier to fontSize but not lineHeight, so both are capped here.
-  const isCapped = useFontScale() >= maxMultiplier;
-  const sizeFactor = isCapped ? scale * maxMultiplier : scale;
+    props.maxFontSizeMultiplier ?? Math.max(1, MAX_SCALED_FONT_SIZE / (fontSize * scale));
+  // Android caps fontSize at maxFontSizeMultiplier but not lineHeight, so both are scaled here.
+  const sizeFactor = scale * Math.min(useFontScale(), maxMultiplier);
   return (
     <Text
       {...rest}
-      allowFontScaling={!isCapped}
+      allowFontScaling={false}
       style={[
         styles[variant],
         { color },

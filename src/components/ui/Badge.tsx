@@ -23,6 +23,7 @@ export function Badge({ text, icon, tone, large, testID }: Props) {
         variant={large ? 'action' : 'smallStrong'}
         tone={tone ?? 'soft'}
         testID={testID}
+        maxFontSizeMultiplier={1.4}
         style={styles.text}
       >
         {text}

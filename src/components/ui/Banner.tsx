@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { CORNER, GAP, type Tone } from '@/theme';
 
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TextButton } from './TextButton';
 import { useSurface } from './useSurface';
-import { AppText } from './AppText';
 
 export interface BannerText {
   icon: IconName;
@@ -14,12 +14,16 @@ export interface BannerText {
   detail: string;
 }
 
-interface Props extends BannerText {
-  tone?: Tone;
+export interface BannerActions {
   action?: { label: string; onPress(): void };
+  secondaryAction?: { label: string; onPress(): void };
 }
 
-export function Banner({ icon, title, detail, tone = 'warning', action }: Props) {
+interface Props extends BannerText, BannerActions {
+  tone?: Tone;
+}
+
+export function Banner({ icon, title, detail, tone = 'warning', action, secondaryAction }: Props) {
   useAnnouncement(`${title}. ${detail}`);
   return (
     <View role="alert" style={[styles.banner, useSurface(tone), action && styles.withAction]}>
@@ -31,14 +35,12 @@ export function Banner({ icon, title, detail, tone = 'warning', action }: Props)
         <AppText variant="small" tone="soft">
           {detail}
         </AppText>
-        {action && (
-          <TextButton
-            label={action.label}
-            onPress={action.onPress}
-            tone={tone}
-            icon="chevron-forward"
-          />
-        )}
+        <View style={styles.actions}>
+          {action && <TextButton {...action} tone={tone} icon="chevron-forward" />}
+          {secondaryAction && (
+            <TextButton {...secondaryAction} tone={tone} icon="chevron-forward" />
+          )}
+        </View>
       </View>
     </View>
   );
@@ -53,5 +55,6 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.medium,
   },
   withAction: { paddingBottom: 0 },
-  text: { flex: 1, alignItems: 'flex-start' },
+  text: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP.page },
 });

@@ -27,7 +27,12 @@ export function Chip({ text, label, selected, fit = 'hug', ...rest }: Props) {
       accessibilityState={{ selected: selected }}
       style={[styles.chip, styles[fit], surface]}
     >
-      <AppText variant="strong" tone={selected ? 'accent' : 'soft'} maxFontSizeMultiplier={1.5}>
+      <AppText
+        variant="strong"
+        tone={selected ? 'accent' : 'soft'}
+        centred
+        maxFontSizeMultiplier={1.4}
+      >
         {text}
       </AppText>
     </AppPressable>

@@ -1,34 +1,32 @@
-import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
+
+import { tint } from '@/theme';
+
+const STOPS = [
+  { percent: 0, opacity: 1 },
+  { percent: 40, opacity: 0.45 },
+  { percent: 75, opacity: 0.1 },
+  { percent: 100, opacity: 0 },
+];
 
 interface Props {
   colour: string;
   strength: number;
-  /** Centre and radii, in hundredths of the parent's width and height. */
+  /** Centre and radii, as percentages of the parent's width and height. */
   shape: { cx: number; cy: number; rx: number; ry: number };
 }
 
-/** A soft light that fills its parent and fades to nothing. */
-export function Glow({ colour, strength, shape }: Props) {
-  const id = useId();
-  return (
-    <View style={[StyleSheet.absoluteFill, styles.untouchable]} aria-hidden>
-      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
-        <Defs>
-          <RadialGradient id={id}>
-            <Stop offset={0} stopColor={colour} stopOpacity={strength} />
-            <Stop offset={0.4} stopColor={colour} stopOpacity={strength * 0.45} />
-            <Stop offset={0.75} stopColor={colour} stopOpacity={strength * 0.1} />
-            <Stop offset={1} stopColor={colour} stopOpacity={0} />
-          </RadialGradient>
-        </Defs>
-        <Ellipse {...shape} fill={`url(#${id})`} />
-      </Svg>
-    </View>
+/** A radial gradient that fills its parent. Unlike an SVG on Android, it allocates no bitmap. */
+export function Glow({ colour, strength, shape: { cx, cy, rx, ry } }: Props) {
+  const stops = STOPS.map(
+    ({ percent, opacity }) => `${tint(colour, strength * opacity)} ${percent}%`,
   );
+  const gradient = `radial-gradient(ellipse ${rx}% ${ry}% at ${cx}% ${cy}%, ${stops.join(', ')})`;
+  // React Native 0.86 has the property under its prefixed name only.
+  const background = { experimental_backgroundImage: gradient, backgroundImage: gradient };
+  return <View style={[styles.glow, background]} />;
 }
 
 const styles = StyleSheet.create({
-  untouchable: { pointerEvents: 'none' },
+  glow: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

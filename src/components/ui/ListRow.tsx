@@ -11,16 +11,27 @@ interface Props extends Partial<Omit<ComponentProps<typeof AppPressable>, 'style
   detail?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Smaller type and padding, for a list of options. */
+  dense?: boolean;
 }
 
 /** A flat row over a hairline. It is a button where it has `onPress`. */
-export function ListRow({ title, detail, leading, trailing, children, onPress, ...rest }: Props) {
-  const style = [styles.row, { borderColor: usePalette().border }];
+export function ListRow({
+  title,
+  detail,
+  leading,
+  trailing,
+  dense,
+  children,
+  onPress,
+  ...rest
+}: Props) {
+  const style = [styles.row, dense && styles.dense, { borderColor: usePalette().border }];
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="action">{title}</AppText>
+        <AppText variant={dense ? 'strong' : 'action'}>{title}</AppText>
         {detail && (
           <AppText variant="small" tone="soft">
             {detail}
@@ -53,5 +64,6 @@ const styles = StyleSheet.create({
     paddingVertical: GAP.medium,
     borderBottomWidth: 1,
   },
+  dense: { paddingVertical: GAP.small },
   text: { flex: 1, gap: GAP.hair },
 });

@@ -5,17 +5,18 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import { useFrame } from '@/hooks/useFrame';
 import { CORNER, tint, usePalette, useTone } from '@/theme';
 
+import { AppText } from './AppText';
 import { Glow } from './Glow';
 import { Icon, type IconName } from './Icon';
-import { AppText } from './AppText';
 
 const RINGS = [
-  { spread: 1.09, opacity: 0.45 },
-  { spread: 1.24, opacity: 0.2 },
+  { sizeRatio: 1.09, opacity: 0.45 },
+  { sizeRatio: 1.24, opacity: 0.2 },
 ];
-const ROOM_NEEDED = 1.32;
-const SWELL = 0.2;
-const SHINE = { cx: 36, cy: 26, rx: 62, ry: 62 };
+/** The container's size over the disc's, which leaves space for the rings at full pulse. */
+const CONTAINER_RATIO = 1.32;
+const PULSE_AMPLITUDE = 0.2;
+const HIGHLIGHT_SHAPE = { cx: 36, cy: 26, rx: 62, ry: 62 };
 
 interface Props {
   face: { icon: IconName } | { value: string; unit: string; testID?: string };
@@ -23,35 +24,42 @@ interface Props {
   pulseProgress?: SharedValue<number>;
 }
 
-/** A tool's hero. It takes the room that is left, so it is the first thing to shrink. */
+const getSquareStyle = (size: number) => ({ width: size, height: size });
+
+/** A tool's central figure. It fills the remaining space, so it is the first thing to shrink. */
 export function Orb({ face, pulseProgress }: Props) {
   const { isDark, knob } = usePalette();
   const accent = useTone();
   const { isTablet } = useFrame();
-  const [room, setRoom] = useState<number>();
-  const size = Math.min(isTablet ? 280 : 184, (room ?? Infinity) / ROOM_NEEDED);
-  const square = (side: number) => ({ width: side, height: side });
-  const pulse = useAnimatedStyle(() => ({
-    transform: [{ scale: pulseProgress ? 1.04 - SWELL * (1 - pulseProgress.get()) : 1 }],
+  const [containerSize, setContainerSize] = useState<number>();
+  const size = Math.min(isTablet ? 320 : 184, (containerSize ?? Infinity) / CONTAINER_RATIO);
+  const pulseStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: pulseProgress ? 1.04 - PULSE_AMPLITUDE * (1 - pulseProgress.get()) : 1 }],
   }));
 
   return (
     <View
-      style={[styles.room, room === undefined && styles.unmeasured]}
-      onLayout={({ nativeEvent: { layout } }) => setRoom(Math.min(layout.width, layout.height))}
+      style={[styles.container, containerSize === undefined && styles.unmeasured]}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setContainerSize(Math.min(layout.width, layout.height))
+      }
     >
-      <Animated.View style={[styles.layer, square(size), pulse]}>
-        {RINGS.map(({ spread, opacity }) => (
+      <Animated.View style={[styles.layer, getSquareStyle(size), pulseStyle]}>
+        {RINGS.map(({ sizeRatio, opacity }) => (
           <View
-            key={spread}
-            style={[styles.ring, square(size * spread), { borderColor: tint(accent, opacity) }]}
+            key={sizeRatio}
+            style={[
+              styles.ring,
+              getSquareStyle(size * sizeRatio),
+              { borderColor: tint(accent, opacity) },
+            ]}
           />
         ))}
         <View
           style={[
             styles.ring,
             styles.disc,
-            square(size),
+            getSquareStyle(size),
             {
               backgroundColor: tint(accent, isDark ? 0.4 : 0.34),
               borderColor: tint(accent, 0.55),
@@ -59,7 +67,7 @@ export function Orb({ face, pulseProgress }: Props) {
             },
           ]}
         >
-          <Glow colour={knob} strength={isDark ? 0.26 : 0.4} shape={SHINE} />
+          <Glow colour={knob} strength={isDark ? 0.26 : 0.4} shape={HIGHLIGHT_SHAPE} />
         </View>
       </Animated.View>
       <View style={styles.layer} accessible={'value' in face}>
@@ -69,13 +77,13 @@ export function Orb({ face, pulseProgress }: Props) {
           <>
             <AppText
               variant="figure"
-              scale={size / 124}
+              scale={size / 136}
               maxFontSizeMultiplier={1}
               testID={face.testID}
             >
               {face.value}
             </AppText>
-            <AppText variant="caps" scale={size < 110 ? 0.8 : 1} maxFontSizeMultiplier={1}>
+            <AppText variant="caps" scale={Math.max(1, size / 220)} maxFontSizeMultiplier={1}>
               {face.unit}
             </AppText>
           </>
@@ -86,10 +94,11 @@ export function Orb({ face, pulseProgress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  room: {
+  container: {
     flexGrow: 1,
     alignSelf: 'stretch',
-    minHeight: 116,
+    minWidth: 108,
+    minHeight: 108,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -4,32 +4,30 @@ import { useFrame } from '@/hooks/useFrame';
 import { CORNER, GAP, tint, type Tone, useTone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
-import { AppPressable } from './AppPressable';
+import { AppPressable, type PressProps } from './AppPressable';
 import { useSurface } from './useSurface';
 import { AppText } from './AppText';
 
-interface Props {
+interface Props extends PressProps {
   label: string;
-  onPress(): void;
   icon?: IconName;
   /** `main` is the screen's one tinted action. */
   variant?: 'main' | 'plain';
   tone?: Tone;
-  disabled?: boolean;
   busy?: boolean;
 }
 
 export function PillButton(props: Props) {
-  const { label, onPress, icon, variant = 'main', tone = 'accent', disabled, busy } = props;
-  const isTinted = variant === 'main' && !disabled;
+  const { label, icon, variant = 'main', tone = 'accent', busy, ...pressProps } = props;
+  const isTinted = variant === 'main' && !props.disabled;
   const textTone = isTinted ? tone : 'text';
   const colour = useTone(textTone);
   const { actionHeight } = useFrame();
 
   return (
     <AppPressable
-      onPress={onPress}
-      disabled={disabled}
+      actionId={label}
+      {...pressProps}
       aria-label={label}
       aria-busy={busy}
       style={[

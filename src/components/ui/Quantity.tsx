@@ -22,7 +22,7 @@ export function Quantity({ value, unit, variant = 'title', ...rest }: Props) {
       <AppText variant={variant} {...rest}>
         {value}
       </AppText>
-      <AppText variant="strong" tone="soft" style={styles.unit}>
+      <AppText variant="strong" tone="soft" maxFontSizeMultiplier={1.4} style={styles.unit}>
         {unit}
       </AppText>
     </View>

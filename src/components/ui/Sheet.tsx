@@ -1,67 +1,104 @@
-import BottomSheet, {
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLUMN_WIDTH, CORNER, GAP, usePalette } from '@/theme';
+import { useFrame } from '@/hooks/useFrame';
+import { AccentContext, COLUMN_WIDTH, CORNER, GAP, usePalette } from '@/theme';
 
-import { Overlay, type OverlayProps } from './Overlay';
+import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
 import { Row } from './Row';
-import { AppText } from './AppText';
+import { useSheetPresentation } from './useSheetPresentation';
 
-function Paper({ style }: BottomSheetBackgroundProps) {
-  return <View style={[style, styles.paper, { backgroundColor: usePalette().raised }]} />;
+const MAX_WIDTH = COLUMN_WIDTH + 2 * GAP.page;
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background, { backgroundColor: usePalette().raised }]} />;
 }
 
-export function Sheet({ title, onClose, children }: OverlayProps) {
-  const insets = useSafeAreaInsets();
+function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps) {
   return (
-    <Overlay title={title} onClose={onClose}>
-      {/* Takes the first focus, which would scroll the page if it went to the rising sheet. */}
-      <View style={styles.column} tabIndex={-1}>
-        <BottomSheet
-          enablePanDownToClose
-          enableOverDrag={false}
-          overDragResistanceFactor={0}
-          onClose={onClose}
-          topInset={insets.top + GAP.wide}
-          backgroundComponent={Paper}
-          handleComponent={null}
-          // Its defaults present the whole sheet to a screen reader as one slider.
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessibilityLabel="Dismiss sheet"
+      style={[style, { backgroundColor: usePalette().scrim }]}
+    />
+  );
+}
+
+interface Props {
+  title: string;
+  onClose(): void;
+  /** Rendered in `SheetHost`, outside the screen's contexts except for its accent. */
+  children: ReactNode;
+}
+
+/** A modal bottom sheet that is open for as long as it is mounted. */
+export function Sheet({ title, onClose, children }: Props) {
+  const insets = useSafeAreaInsets();
+  const { width } = useFrame();
+  const accent = use(AccentContext);
+  const { modalRef, handleDismiss } = useSheetPresentation(onClose);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      stackBehavior="push"
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
+      keyboardBlurBehavior="restore"
+      onDismiss={handleDismiss}
+      topInset={insets.top + GAP.wide}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+      backgroundComponent={SheetBackground}
+      backdropComponent={SheetBackdrop}
+      handleComponent={null}
+      // The defaults present the whole sheet to a screen reader as one slider.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-label={title}
+          // Fabric would flatten this view, and drop its escape handler.
+          collapsable={false}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + GAP.page }]}
         >
-          <BottomSheetScrollView>
-            <View style={[styles.content, { paddingBottom: insets.bottom + GAP.wide }]}>
-              <Row spread>
-                <AppText variant="heading" role="heading" style={styles.title}>
-                  {title}
-                </AppText>
-                <RoundButton label="Close" icon="close" onPress={onClose} />
-              </Row>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </View>
-    </Overlay>
+          <AccentContext value={accent}>
+            <Row spread>
+              <AppText
+                variant="heading"
+                role="heading"
+                maxFontSizeMultiplier={1.4}
+                style={styles.title}
+              >
+                {title}
+              </AppText>
+              <RoundButton label="Close" icon="close" dismisses onPress={onClose} />
+            </Row>
+            {children}
+          </AccentContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
   );
 }
 
 const styles = StyleSheet.create({
-  column: {
-    flex: 1,
-    width: '100%',
-    maxWidth: COLUMN_WIDTH + 2 * GAP.page,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    pointerEvents: 'box-none',
-  },
-  paper: { borderTopLeftRadius: CORNER.large, borderTopRightRadius: CORNER.large },
+  background: { borderTopLeftRadius: CORNER.large, borderTopRightRadius: CORNER.large },
   content: { padding: GAP.page, gap: GAP.medium },
   title: { flex: 1 },
 });

@@ -1,22 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { clamp, type Range } from '@/lib/ranges';
 import { CORNER, TARGET, tint, usePalette, useTone } from '@/theme';
 
-const THUMB = 28;
-
-const STEPS_FOR: Record<string, number> = {
-  increment: 1,
-  decrement: -1,
-  ArrowRight: 1,
-  ArrowUp: 1,
-  ArrowLeft: -1,
-  ArrowDown: -1,
-  End: Infinity,
-  Home: -Infinity,
-};
+const THUMB_SIZE = 28;
 
 interface Props {
   label: string;
@@ -24,46 +13,76 @@ interface Props {
   unit: string;
   value: number;
   range: Range;
-  /** How finely a finger sets the value. The default is the range's step. */
-  grain?: number;
+  /** The increment of a drag. The default is `range.step`. */
+  resolution?: number;
+  /** Ignores taps, and drags that start away from the thumb. */
+  thumbOnly?: boolean;
+  /** Called for each intermediate value of a drag. */
+  onDrag(value: number): void;
+  /** Called with the final value of a drag, a tap or a screen-reader action. */
   onChange(value: number): void;
 }
 
-export function Slider({ label, unit, value, range, grain, onChange }: Props) {
+export function Slider({
+  label,
+  unit,
+  value,
+  range,
+  resolution,
+  thumbOnly,
+  onDrag,
+  onChange,
+}: Props) {
   const palette = usePalette();
   const accent = useTone();
-  const [width, setWidth] = useState(0);
+  const [trackWidth, setTrackWidth] = useState(1);
+  /** The touch's distance from the thumb's centre at touch-down, or null if it missed the thumb. */
+  const [grabOffsetX, setGrabOffsetX] = useState<number | null>(null);
   const span = range.max - range.min;
-  const filled = `${span > 0 ? (100 * (value - range.min)) / span : 0}%` as const;
+  const ratio = span > 0 ? (value - range.min) / span : 0;
+  const position = `${100 * ratio}%` as const;
+  const acceptsDrag = !thumbOnly || grabOffsetX !== null;
 
-  function moveTo(wanted: number) {
-    const next = clamp(wanted, range);
-    if (next !== value) onChange(next);
+  function getValueAt(x: number): number {
+    const increment = resolution ?? range.step;
+    const exactValue = range.min + (span * (x - THUMB_SIZE / 2)) / trackWidth;
+    return clamp(Math.round(exactValue / increment) * increment, range);
   }
 
-  function follow({ x }: { x: number }) {
-    const notch = grain ?? range.step;
-    const share = (x - THUMB / 2) / (width - THUMB);
-    moveTo(Math.round((range.min + share * span) / notch) * notch);
+  function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
+    const direction = actionName === 'increment' ? 1 : -1;
+    const nextValue = clamp(value + direction * range.step, range);
+    if (nextValue !== value) onChange(nextValue);
   }
 
-  function nudge(command: string) {
-    const steps = STEPS_FOR[command];
-    if (steps) moveTo(value + steps * range.step);
-    return steps !== undefined;
-  }
-
-  // Sideways only, so that a scroll which begins here still scrolls.
-  const drag = Gesture.Pan().runOnJS(true).activeOffsetX([-4, 4]).onStart(follow).onUpdate(follow);
-  const tap = Gesture.Tap().runOnJS(true).maxDistance(8).onStart(follow);
+  // Horizontal only, so that a scroll that starts here still scrolls.
+  const panGesture = Gesture.Pan()
+    .runOnJS(true)
+    .enabled(span > 0)
+    .activeOffsetX([-4, 4])
+    .onBegin(({ x }) => {
+      const offsetX = x - THUMB_SIZE / 2 - ratio * trackWidth;
+      setGrabOffsetX(Math.abs(offsetX) <= TARGET / 2 ? offsetX : null);
+    })
+    .onUpdate(({ x }) => {
+      const draggedValue = getValueAt(x - (grabOffsetX ?? 0));
+      if (acceptsDrag && draggedValue !== value) onDrag(draggedValue);
+    })
+    .onEnd(({ x }) => {
+      if (acceptsDrag) onChange(getValueAt(x - (grabOffsetX ?? 0)));
+    });
+  const tapGesture = Gesture.Tap()
+    .runOnJS(true)
+    .enabled(span > 0 && !thumbOnly)
+    .maxDistance(8)
+    .onStart(({ x }) => onChange(getValueAt(x)));
 
   return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+    <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)} touchAction="pan-y">
       <View
         accessible
         // role="slider" does not set the iOS adjustable trait.
         accessibilityRole="adjustable"
-        tabIndex={0}
         aria-label={label}
         aria-disabled={span === 0}
         aria-valuemin={range.min}
@@ -71,17 +90,16 @@ export function Slider({ label, unit, value, range, grain, onChange }: Props) {
         aria-valuenow={value}
         aria-valuetext={`${value} ${unit}`}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={(event) => nudge(event.nativeEvent.actionName)}
-        onKeyDown={(event) => nudge(event.nativeEvent.key) && event.preventDefault()}
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        onAccessibilityAction={handleAccessibilityAction}
+        onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width - THUMB_SIZE)}
         style={styles.slider}
       >
         <View style={[styles.track, { backgroundColor: palette.track }]}>
-          <View style={[styles.track, { width: filled, backgroundColor: accent }]} />
+          <View style={[styles.track, { width: position, backgroundColor: accent }]} />
           <View
             style={[
               styles.thumb,
-              { left: filled, backgroundColor: palette.knob },
+              { left: position, backgroundColor: palette.knob },
               { boxShadow: `0 0 0 4px ${tint(accent, 0.32)}, 0 2px 6px ${palette.shade}` },
             ]}
           />
@@ -92,13 +110,13 @@ export function Slider({ label, unit, value, range, grain, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  slider: { flex: 1, height: TARGET, justifyContent: 'center', paddingHorizontal: THUMB / 2 },
+  slider: { flex: 1, height: TARGET, justifyContent: 'center', paddingHorizontal: THUMB_SIZE / 2 },
   track: { height: 6, borderRadius: CORNER.pill, justifyContent: 'center' },
   thumb: {
     position: 'absolute',
-    width: THUMB,
-    height: THUMB,
-    marginLeft: -THUMB / 2,
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    marginLeft: -THUMB_SIZE / 2,
     borderRadius: CORNER.pill,
   },
 });

@@ -20,9 +20,9 @@ interface Props {
 }
 
 export function Stepper({ name, unit, value, range, onChange, children }: Props) {
-  const { cues } = useStores();
+  const { announcements } = useStores();
 
-  function button(direction: 1 | -1) {
+  function renderButton(direction: 1 | -1) {
     const next = clamp(value + direction * range.step, range);
     return (
       <RoundButton
@@ -33,7 +33,7 @@ export function Stepper({ name, unit, value, range, onChange, children }: Props)
         disabled={range.min === range.max}
         onPress={() => {
           if (next !== value) onChange(next);
-          cues.announce(`${next} ${unit}`);
+          announcements.announce(`${next} ${unit}`);
         }}
       />
     );
@@ -41,9 +41,9 @@ export function Stepper({ name, unit, value, range, onChange, children }: Props)
 
   return (
     <Row gap={GAP.small} spread>
-      {button(-1)}
+      {renderButton(-1)}
       {children}
-      {button(1)}
+      {renderButton(1)}
     </Row>
   );
 }

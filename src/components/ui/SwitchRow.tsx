@@ -12,13 +12,14 @@ interface Props {
   label: string;
   /** Shown under the label. */
   value?: string;
-  icon: IconName;
+  icon?: IconName;
   on: boolean;
   onChange(on: boolean): void;
   locked?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
-export function SwitchRow({ label, value, icon, on, onChange, locked }: Props) {
+export function SwitchRow({ label, value, icon, on, onChange, locked, ...textProps }: Props) {
   const palette = usePalette();
   const accent = useTone();
   const slide = useAnimatedStyle(() => ({
@@ -33,11 +34,13 @@ export function SwitchRow({ label, value, icon, on, onChange, locked }: Props) {
       onPress={() => onChange(!on)}
       style={styles.row}
     >
-      <Icon name={icon} tone="soft" />
+      {icon && <Icon name={icon} tone="soft" />}
       <View style={styles.label}>
-        <AppText variant="strong">{label}</AppText>
+        <AppText variant="strong" {...textProps}>
+          {label}
+        </AppText>
         {value && (
-          <AppText variant="small" tone="soft">
+          <AppText variant="small" tone="soft" {...textProps}>
             {value}
           </AppText>
         )}

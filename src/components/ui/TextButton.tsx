@@ -3,20 +3,19 @@ import { StyleSheet } from 'react-native';
 import { GAP, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
-import { AppPressable } from './AppPressable';
+import { AppPressable, type PressProps } from './AppPressable';
 import { AppText } from './AppText';
 
-interface Props {
+interface Props extends PressProps {
   label: string;
-  onPress(): void;
   tone?: Tone;
   icon?: IconName;
 }
 
-export function TextButton({ label, onPress, tone = 'accent', icon }: Props) {
+export function TextButton({ label, tone = 'accent', icon, ...pressProps }: Props) {
   return (
-    <AppPressable onPress={onPress} aria-label={label} style={styles.button}>
-      <AppText variant="strong" tone={tone} style={styles.label}>
+    <AppPressable actionId={label} {...pressProps} aria-label={label} style={styles.button}>
+      <AppText variant="strong" tone={tone} maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </AppText>
       {icon && <Icon name={icon} tone={tone} size={16} />}
@@ -25,6 +24,12 @@ export function TextButton({ label, onPress, tone = 'accent', icon }: Props) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: GAP.tight },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: GAP.tight,
+    maxWidth: '100%',
+  },
   label: { flexShrink: 1 },
 });

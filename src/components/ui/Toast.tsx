@@ -6,93 +6,102 @@ import { useStore } from 'zustand';
 import { useFrame } from '@/hooks/useFrame';
 import { useStores } from '@/hooks/useStores';
 import { useServices } from '@/services/Services';
-import { CORNER, GAP, TAB_BAR_HEIGHT, TARGET, usePalette } from '@/theme';
+import { COLUMN_WIDTH, CORNER, GAP, TAB_BAR_HEIGHT, TARGET, usePalette } from '@/theme';
 
+import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { TextButton } from './TextButton';
-import { AppText } from './AppText';
 
-const READING_MS = 4000;
-const DECIDING_MS = 10000;
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 10000;
 
-const MARKS = {
+const ICONS = {
   done: { name: 'checkmark-circle', tone: 'onset' },
   note: { name: 'information-circle', tone: 'soft' },
   problem: { name: 'alert-circle', tone: 'warning' },
 } as const;
 
+/** The current toast, above the tab bar or the screen's main action. */
 export function Toast() {
   const { appLifecycle } = useServices();
-  const { toasts, cues } = useStores();
+  const { toasts, announcements } = useStores();
   const { raised, border, shade } = usePalette();
-  const { isCompact } = useFrame();
+  const { gutter } = useFrame();
   const insets = useSafeAreaInsets();
-  const waiting = useStore(toasts, (state) => state.toast);
-  // What happened in the background is shown on return.
-  const away = useSyncExternalStore(
-    appLifecycle.onChange,
-    () => appLifecycle.current() === 'background',
-  );
-  const toast = away ? null : waiting;
+  const pendingToast = useStore(toasts, (state) => state.toast);
+  const lifecycleState = useSyncExternalStore(appLifecycle.onChange, appLifecycle.current);
+  // A toast raised in the background is shown on return.
+  const toast = lifecycleState === 'background' ? null : pendingToast;
 
   useEffect(() => {
     if (!toast) return;
-    const message = toast.action ? `${toast.text}. ${toast.action.label} is available` : toast.text;
-    cues.announce(message, { queue: true });
-    const timer = setTimeout(toasts.dismiss, toast.action ? DECIDING_MS : READING_MS);
+    const { text, detail, action } = toast;
+    const sentences = [text, detail, action && `${action.label} is available`];
+    announcements.announce(sentences.filter(Boolean).join('. '), { queue: true });
+    const timer = setTimeout(toasts.dismiss, action ? DURATION_WITH_ACTION_MS : DURATION_MS);
     return () => clearTimeout(timer);
-  }, [toast, toasts, cues]);
+  }, [toast, toasts, announcements]);
 
   if (!toast) return null;
   const { kind, text, detail, action } = toast;
-  // Plain news covers only the title. One with a button sits within a thumb's reach.
-  const position = action
-    ? { bottom: insets.bottom + TAB_BAR_HEIGHT + GAP.wide }
-    : { top: insets.top + (isCompact ? GAP.tight : GAP.medium) };
+
+  function handleAction() {
+    toasts.dismiss();
+    action?.onPress();
+  }
 
   return (
-    <View role="status" style={[styles.lane, position, action ? styles.tappable : styles.inert]}>
-      <Row
-        gap={GAP.small}
+    <View
+      role="status"
+      style={[styles.container, { bottom: insets.bottom + TAB_BAR_HEIGHT + gutter + GAP.medium }]}
+    >
+      <View
         style={[
           styles.toast,
+          !action && styles.passive,
           { backgroundColor: raised, borderColor: border, boxShadow: `0 6px 24px ${shade}` },
         ]}
       >
-        <Icon {...MARKS[kind]} />
-        <View style={styles.text}>
-          <AppText variant="strong">{text}</AppText>
-          {detail && (
-            <AppText variant="small" tone="soft">
-              {detail}
+        <Row gap={GAP.small} style={styles.message}>
+          <Icon {...ICONS[kind]} />
+          <View style={styles.text}>
+            <AppText variant="strong" maxFontSizeMultiplier={1.5}>
+              {text}
             </AppText>
-          )}
-        </View>
-        {action && (
-          <TextButton
-            label={action.label}
-            onPress={() => {
-              toasts.dismiss();
-              action.onPress();
-            }}
-          />
-        )}
-      </Row>
+            {detail && (
+              <AppText variant="small" tone="soft" maxFontSizeMultiplier={1.5}>
+                {detail}
+              </AppText>
+            )}
+          </View>
+        </Row>
+        {action && <TextButton label={action.label} dismisses onPress={handleAction} />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  lane: { position: 'absolute', left: GAP.page, right: GAP.page, alignItems: 'center' },
-  tappable: { pointerEvents: 'box-none' },
-  inert: { pointerEvents: 'none' },
+  container: {
+    position: 'absolute',
+    left: GAP.page,
+    right: GAP.page,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  passive: { pointerEvents: 'none' },
   toast: {
-    minHeight: TARGET,
-    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: GAP.medium,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
     paddingHorizontal: GAP.large,
     borderRadius: CORNER.large,
     borderWidth: 1,
   },
-  text: { flexShrink: 1, paddingVertical: GAP.tight, paddingRight: GAP.tight },
+  message: { flexGrow: 1, flexBasis: '55%', minHeight: TARGET },
+  text: { flex: 1, paddingVertical: GAP.small },
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useFrame } from '@/hooks/useFrame';
-import { GAP } from '@/theme';
+import { GAP, TARGET } from '@/theme';
 
 import { RoundButton } from './RoundButton';
 import { Row } from './Row';
@@ -31,6 +31,7 @@ export function TopBar({ title, children }: Props) {
         <AppText
           variant="action"
           role="heading"
+          numberOfLines={2}
           centred
           maxFontSizeMultiplier={1.4}
           style={styles.title}
@@ -46,7 +47,7 @@ export function TopBar({ title, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  side: { flexGrow: 1, flexBasis: 48 },
+  side: { flexGrow: 1, minWidth: TARGET },
   end: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

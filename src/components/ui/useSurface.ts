@@ -1,12 +1,11 @@
-import { tint, type Tone, usePalette, useTone } from '@/theme';
+import { LIGHT_FILLS, tint, type Tone, usePalette, useTone } from '@/theme';
 
-/** The fill and border of a card: tinted with a tone, or plain without one. */
+/** The fill and border of a card: tinted with `tone`, or neutral without one. */
 export function useSurface(tone?: Tone) {
   const { card, border, isDark } = usePalette();
   const colour = useTone(tone);
-  return {
-    backgroundColor: tone ? tint(colour, isDark ? 0.15 : 0.12) : card,
-    borderColor: tone ? tint(colour, 0.4) : border,
-    borderWidth: 1,
-  };
+  if (!tone) return { backgroundColor: card, borderColor: border, borderWidth: 1 };
+
+  const backgroundColor = isDark ? tint(colour, 0.15) : (LIGHT_FILLS[colour] ?? card);
+  return { backgroundColor, borderColor: tint(colour, 0.4), borderWidth: 1 };
 }

@@ -9,9 +9,19 @@ import { useStores } from '../useStores';
 
 void SplashScreen.preventAutoHideAsync();
 
-/** True once the first screen can draw with nothing to correct. The log follows that draw. */
+/** True once the first screen can draw with nothing to correct. The log and own texts load later. */
 export function useStartUp(): boolean {
-  const { settings, calibration, entitlement, device, log, purchases } = useStores();
+  const {
+    settings,
+    calibration,
+    entitlement,
+    syllables,
+    audio,
+    permission,
+    log,
+    ownTexts,
+    purchases,
+  } = useStores();
   const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
   const [stateLoaded, setStateLoaded] = useState(false);
   const ready = stateLoaded && (fontsLoaded || fontError !== null);
@@ -21,17 +31,19 @@ export function useStartUp(): boolean {
       settings.load(),
       calibration.load(),
       entitlement.load(),
-      device.readRoute(),
-      device.readPermission(),
+      syllables.load(),
+      audio.refreshRoute(),
+      permission.refreshPermission(),
     ]).then(() => setStateLoaded(true));
-  }, [settings, calibration, entitlement, device]);
+  }, [settings, calibration, entitlement, syllables, audio, permission]);
 
   useEffect(() => {
     if (!ready) return;
     SplashScreen.hide();
-    const frame = requestAnimationFrame(() => setTimeout(log.load));
+    const loadDeferredStores = () => Promise.all([log.load(), ownTexts.load()]);
+    const frame = requestAnimationFrame(() => setTimeout(loadDeferredStores));
     return () => cancelAnimationFrame(frame);
-  }, [ready, log]);
+  }, [ready, log, ownTexts]);
 
   // Only once the entitlement is known, or an old purchase would be greeted as new.
   useEffect(() => (ready ? purchases.watchLatePurchases() : undefined), [ready, purchases]);

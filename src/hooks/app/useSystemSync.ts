@@ -1,37 +1,33 @@
 import { useEffect } from 'react';
 
-import { localDateOf } from '@/lib/log/days';
+import { getToday } from '@/services/localTime';
 import { useServices } from '@/services/Services';
-import { retryStorage } from '@/stores/stores';
 
 import { useStores } from '../useStores';
 import { useSubscription } from '../useSubscription';
 
-const LOOK_EVERY_MS = 2000;
+const POLL_INTERVAL_MS = 2000;
 
 /** Follows what changes outside the app: the date, the route and the permission. */
 export function useSystemSync() {
-  const { engine, appLifecycle } = useServices();
-  const stores = useStores();
-  const { device, log } = stores;
-
-  useSubscription(engine.onRouteChange, device.setRoute);
+  const { appLifecycle, clock } = useServices();
+  const { audio, permission, log, storageRecovery } = useStores();
 
   useSubscription(appLifecycle.onChange, (state) => {
     if (state !== 'active') return;
-    void device.readRoute();
-    void device.readPermission();
-    log.recount();
-    retryStorage(stores);
+    void audio.refreshRoute();
+    void permission.refreshPermission();
+    log.refreshOverview();
+    void storageRecovery.retryAll();
   });
 
-  // Neither a change of date nor, on iOS with the engine closed, one of route sends an event.
+  // No event reports a change of date, and not every route change sends one while no stream is open.
   useEffect(() => {
     const timer = setInterval(() => {
       if (appLifecycle.current() !== 'active') return;
-      void device.readRoute();
-      if (localDateOf(new Date()) !== log.getState().today) log.recount();
-    }, LOOK_EVERY_MS);
+      void audio.refreshRoute();
+      if (getToday(clock) !== log.getState().today) log.refreshOverview();
+    }, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [appLifecycle, device, log]);
+  }, [appLifecycle, clock, audio, log]);
 }
