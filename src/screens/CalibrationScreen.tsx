@@ -1,72 +1,72 @@
 import { AudioWarnings } from '@/components/audio/AudioWarnings';
-import { instructionsFor } from '@/components/calibration/instructions';
+import { MicrophoneSwitch } from '@/components/audio/MicrophoneSwitch';
+import { getInstructions } from '@/components/calibration/getInstructions';
 import { OffsetControl } from '@/components/calibration/OffsetControl';
 import { Readings } from '@/components/calibration/Readings';
-import { DelayControl } from '@/components/daf/DelayControl';
+import { LevelControl } from '@/components/daf/LevelControl';
 import { TitleBlock } from '@/components/practice/TitleBlock';
 import { ToolLayout } from '@/components/practice/ToolLayout';
-import { ScreenContainer, Meter, Orb, PillButton, RoundButton, TopBar } from '@/components/ui';
-import { useCalibration } from '@/hooks/tools/useCalibration';
+import { Meter, Orb, PillButton, RoundButton, ScreenContainer, TopBar } from '@/components/ui';
+import { useAudioStream } from '@/hooks/audio/useAudioStream';
+import { useResolvedRoute } from '@/hooks/audio/useResolvedRoute';
+import { useCalibrationTool } from '@/hooks/practice/useCalibrationTool';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useAudioRoute } from '@/hooks/useStores';
-import type { ScreenProps } from '@/types/navigation';
+import { useAudioRoute, useVisitSetting } from '@/hooks/useStores';
 
-export function CalibrationScreen({ navigation }: ScreenProps<'Calibration'>) {
-  const { step, readings, offsetMs, setOffsetMs, echo, measure, startOver, save } =
-    useCalibration();
-  const { stage, icon, title, detail } = instructionsFor(step, useAudioRoute());
-  const tuning = step.name === 'tuning';
+export function CalibrationScreen() {
+  const { tool, step, readingsMs, offsetMs, saveAndExit } = useCalibrationTool();
+  const stream = useAudioStream(tool.daf.stream, 'echo');
+  // Level stays an override until Save.
+  const { value: levelDb, onDrag: overrideLevel } = useVisitSetting(tool.settings, 'dafLevelDb');
+  const hasExternalInput = useAudioRoute().input === 'external';
+  const { eyebrow, icon, title, detail } = getInstructions(step, useResolvedRoute());
+  const isTuning = step.name === 'tuning';
+  const isProbeUndetected = step.name === 'failed' && ['silent', 'missing'].includes(step.failure);
   useAnnouncement(`${title}. ${detail}`);
 
-  function saveAndLeave() {
-    void save();
-    navigation.goBack();
-  }
-
-  const measureAction = { label: 'Measure', icon: 'pulse', onPress: measure } as const;
+  const measureAction = { label: 'Measure', icon: 'pulse', onPress: tool.measure } as const;
   const actions = {
     ready: measureAction,
     failed: measureAction,
-    measuring: { label: 'Cancel', variant: 'plain', onPress: startOver },
-    measured: { label: 'Continue', icon: 'arrow-forward', onPress: echo.open },
-    tuning: { label: 'Save', icon: 'checkmark', onPress: saveAndLeave },
+    measuring: { label: 'Cancel', variant: 'plain', onPress: tool.reset },
+    measured: { label: 'Continue', icon: 'arrow-forward', onPress: tool.startTuning },
+    tuning: { label: 'Save', icon: 'checkmark', dismisses: true, onPress: saveAndExit },
   } as const;
 
   return (
     <ScreenContainer bloom="middle">
       <TopBar title="Calibration">
         {step.name === 'measured' && (
-          <RoundButton label="Begin again" icon="refresh" onPress={startOver} />
+          <RoundButton label="Begin again" icon="refresh" onPress={tool.reset} />
         )}
       </TopBar>
       <ToolLayout
         status={
           <>
-            <Meter label="Calibration progress" ratio={tuning ? 1 : 0.5} />
-            {(echo.blocked || 'latencyMs' in step) && <AudioWarnings problems={echo.problems} />}
+            <Meter label="Calibration progress" ratio={isTuning ? 1 : 0.5} />
+            <AudioWarnings problems={stream.problems} offersPacedSpeech />
           </>
         }
-        stage={
-          <Orb face={tuning ? { value: String(echo.plan.delayMs), unit: 'ms delay' } : { icon }} />
-        }
+        stage={<Orb face={{ icon }} />}
         controls={
           <>
-            <TitleBlock eyebrow={stage} title={title} detail={detail} />
-            {tuning ? (
-              <>
-                <OffsetControl offsetMs={offsetMs} onChange={setOffsetMs} />
-                <DelayControl plan={echo.plan} />
-              </>
+            <TitleBlock eyebrow={eyebrow} title={title} detail={detail} />
+            {isTuning ? (
+              <OffsetControl offsetMs={offsetMs} onChange={tool.setOffsetMs} />
             ) : (
-              <Readings readings={readings} />
+              <Readings readings={readingsMs} />
             )}
+            {'measurement' in step && (
+              <LevelControl value={levelDb} onDrag={overrideLevel} onChange={overrideLevel} />
+            )}
+            {isProbeUndetected && hasExternalInput && <MicrophoneSwitch />}
           </>
         }
         actions={
           <PillButton
             {...actions[step.name]}
-            disabled={echo.blocked}
-            busy={echo.status === 'opening'}
+            disabled={stream.isBlocked}
+            busy={stream.status === 'opening'}
           />
         }
       />

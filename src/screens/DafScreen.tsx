@@ -1,73 +1,101 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import { AudioWarnings } from '@/components/audio/AudioWarnings';
 import { RouteBadge } from '@/components/audio/RouteBadge';
+import { DafStage } from '@/components/daf/DafStage';
 import { DelayControl } from '@/components/daf/DelayControl';
-import { VoiceTrace } from '@/components/daf/VoiceTrace';
+import { LevelControl } from '@/components/daf/LevelControl';
+import { SoundSheet } from '@/components/daf/SoundSheet';
 import { ElapsedTime } from '@/components/practice/ElapsedTime';
 import { HelpButton } from '@/components/practice/HelpButton';
 import { ToolLayout } from '@/components/practice/ToolLayout';
-import { ScreenContainer, Orb, PillButton, Row, TextButton, TopBar } from '@/components/ui';
-import { useDaf } from '@/hooks/tools/useDaf';
-import type { ScreenProps } from '@/types/navigation';
+import { DeckSheet } from '@/components/questions/DeckSheet';
+import { PillButton, RoundButton, Row, ScreenContainer, TopBar } from '@/components/ui';
+import { useAudioStream } from '@/hooks/audio/useAudioStream';
+import { useResolvedRoute } from '@/hooks/audio/useResolvedRoute';
+import { useSessionPhase } from '@/hooks/practice/useSessionPhase';
+import { useVisit } from '@/hooks/practice/useVisit';
+import { useFrame } from '@/hooks/useFrame';
+import { useCalibration, useStores, useVisitSetting } from '@/hooks/useStores';
+import { isRouteCalibrated } from '@/lib/route';
+import { createDafTool } from '@/stores/tools/dafTool';
+import type { ScreenProps, VisitParams } from '@/types/navigation';
 
-export function DafScreen({ navigation }: ScreenProps<'Daf'>) {
-  const { practice, running, echo, levels, start, stop } = useDaf();
-  const { delayMs } = echo.plan;
+function DafView({ params }: { params: VisitParams | undefined }) {
+  const stores = useStores();
+  const { actionHeight } = useFrame();
+  const { settings } = useVisit(params);
+  const [tool] = useState(() => createDafTool(stores, settings));
+  const [openSheet, setOpenSheet] = useState<'sound' | 'decks' | null>(null);
+  const isRunning = useSessionPhase(tool) === 'running';
+  const stream = useAudioStream(tool.daf.stream, 'echo');
+  const isEchoMuted = useStore(tool.daf, (state) => state.isEchoMuted);
+  const isCalibrated = isRouteCalibrated(useCalibration(), useResolvedRoute());
+  const level = useVisitSetting(settings, 'dafLevelDb');
+  const isPitchOn = useVisitSetting(settings, 'dafPitchSemitones').value !== 0;
+  const closeSheet = () => setOpenSheet(null);
 
   return (
     <ScreenContainer bloom="middle">
       <TopBar title="DAF">
-        <HelpButton tool="daf" />
+        <HelpButton topic="daf" />
       </TopBar>
       <ToolLayout
         status={
           <>
             <Row spread>
-              <RouteBadge calibrated={echo.calibrated} />
-              <ElapsedTime practice={practice} />
+              <RouteBadge calibrated={isCalibrated} />
+              <ElapsedTime session={tool.session} />
             </Row>
-            <AudioWarnings problems={echo.problems} />
+            <AudioWarnings problems={stream.problems} offersPacedSpeech />
           </>
         }
         stage={
+          <DafStage tool={tool} isRunning={isRunning} onChooseDeck={() => setOpenSheet('decks')} />
+        }
+        controls={
           <>
-            <Orb face={{ value: String(delayMs), unit: 'ms delay', testID: 'delay-value' }} />
-            <View style={styles.underOrb}>
-              {running ? (
-                <VoiceTrace levels={levels} delayMs={delayMs} />
-              ) : (
-                <TextButton
-                  label={echo.calibrated ? 'Calibration' : 'Calibrate for accuracy'}
-                  tone={echo.calibrated ? 'soft' : 'accent'}
-                  icon="chevron-forward"
-                  onPress={() => navigation.navigate('Calibration')}
+            <DelayControl settings={settings} />
+            <LevelControl
+              {...level}
+              trailing={
+                <RoundButton
+                  label="Sound"
+                  icon="options-outline"
+                  isActive={isPitchOn}
+                  onPress={() => setOpenSheet('sound')}
                 />
-              )}
-            </View>
+              }
+            />
           </>
         }
-        controls={<DelayControl plan={echo.plan} />}
         actions={
-          <PillButton
-            label={running ? 'Stop' : 'Start'}
-            icon={running ? 'stop' : 'play'}
-            disabled={!running && echo.blocked}
-            busy={echo.status === 'opening'}
-            onPress={running ? stop : start}
-          />
+          <>
+            <RoundButton
+              label={isEchoMuted ? 'Unmute echo' : 'Mute echo'}
+              icon="volume-mute-outline"
+              size={actionHeight}
+              isActive={isEchoMuted}
+              disabled={!isRunning}
+              onPress={() => tool.daf.setEchoMuted(!isEchoMuted)}
+            />
+            <PillButton
+              label={isRunning ? 'Stop' : 'Start'}
+              icon={isRunning ? 'stop' : 'play'}
+              disabled={!isRunning && stream.isBlocked}
+              busy={stream.status === 'opening'}
+              onPress={isRunning ? () => tool.stop('user') : tool.start}
+            />
+          </>
         }
       />
+      {openSheet === 'sound' && <SoundSheet settings={settings} onClose={closeSheet} />}
+      {openSheet === 'decks' && <DeckSheet canTurnOff onClose={closeSheet} />}
     </ScreenContainer>
   );
 }
 
-const styles = StyleSheet.create({
-  underOrb: {
-    minHeight: 56,
-    width: '100%',
-    maxWidth: 440,
-    alignSelf: 'center',
-    justifyContent: 'center',
-  },
-});
+export function DafScreen({ route: { params } }: ScreenProps<'Daf'>) {
+  return <DafView key={params?.sessionId} params={params} />;
+}

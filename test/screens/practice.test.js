@@ -118,3 +118,56 @@ test.each([
   expect(button(action)).toBeEnabled();
   expect(app.phone().engineOpen).toBe(false);
 });
+
+test('after Android’s permission dialog is dismissed, the app can ask again', async () => {
+  const app = await launch('daf', { platform: 'android', permission: 'denied' });
+  app.services.microphone.request = async () => 'granted';
+  await press('Ask again');
+  expect(button('Start')).toBeEnabled();
+});
+
+test.each([
+  ['the background', 'Stopped when you left the app'],
+  ['a phone call', 'Stopped by a call or another app'],
+  ['an unplug', 'Stopped when the headphones changed'],
+])('the toast says that %s ended the session', async (ending, expectedReason) => {
+  const app = await launch('daf');
+  await press('Start');
+  await advanceTime(11000);
+  await ENDINGS[ending](app);
+  await app.set({ appLifecycle: 'active' });
+  expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+});
+
+test('a session after a change of time zone is dated in the new zone', async () => {
+  jest.setSystemTime(new Date('2027-03-10T15:00:00Z'));
+  const app = await launch('paced', { utcOffsetMinutes: 0 });
+  await app.set({ utcOffsetMinutes: 11 * 60 });
+  await practise(10000);
+  expect(mockStorage.log()).toMatchObject([{ localDate: '2027-03-11', utcOffsetMinutes: 660 }]);
+});
+
+describe.each(['daf', 'paced'])('a double tap in %s', (path) => {
+  test('on Start leaves the session running', async () => {
+    await launch(path);
+    await press('Start');
+    await advanceTime(200);
+    await press('Stop');
+    expect(button('Stop')).toBeOnTheScreen();
+  });
+
+  test('on Stop starts no new session', async () => {
+    await launch(path);
+    await practise(1000);
+    await advanceTime(200);
+    await press('Start');
+    expect(button('Start')).toBeOnTheScreen();
+  });
+});
+
+test('buttons keep their haptic with the beat’s vibration off', async () => {
+  const app = await launch('paced', { settings: { vibrationOn: false } });
+  const pulse = jest.spyOn(app.services.vibration, 'pulse');
+  await press('Start');
+  expect(pulse.mock.calls).toEqual([['touch']]);
+});

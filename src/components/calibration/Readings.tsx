@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Row, useSurface, AppText } from '@/components/ui';
-import { READINGS_NEEDED } from '@/lib/calibration/readings';
+import { REQUIRED_READING_COUNT } from '@/lib/calibration/readings';
 import { CORNER, GAP } from '@/theme';
 
 function Reading({ number, ms }: { number: number; ms?: number }) {
@@ -26,7 +26,7 @@ function Reading({ number, ms }: { number: number; ms?: number }) {
 export function Readings({ readings }: { readings: number[] }) {
   return (
     <Row gap={GAP.small}>
-      {Array.from({ length: READINGS_NEEDED }, (_, index) => (
+      {Array.from({ length: REQUIRED_READING_COUNT }, (_, index) => (
         <Reading key={index} number={index + 1} ms={readings[index]} />
       ))}
     </Row>

@@ -1,50 +1,58 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
+import { useStore } from 'zustand';
 
-import { Row, AppText } from '@/components/ui';
-import { type Tone, useTone } from '@/theme';
+import { AppText, Row } from '@/components/ui';
+import { useLevelHistory } from '@/hooks/audio/useLevelHistory';
+import { useSubscription } from '@/hooks/useSubscription';
+import { loudness } from '@/lib/loudness';
+import type { DafTool } from '@/stores/tools/dafTool';
+import { GAP, type Tone, useTone } from '@/theme';
 
-const MovingPath = Animated.createAnimatedComponent(Path);
+const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-const LEVEL_MS = 1000 / 30;
-const BARS = 44;
-const PITCH = 6;
+/** One level for each input batch: nearly two seconds. */
+const LEVEL_COUNT = 56;
+const LEVEL_INTERVAL_MS = 1000 / 30;
+const BAR_COUNT = 44;
+const BAR_SPACING = 6;
 const HEIGHT = 28;
 
-interface LaneProps {
+interface WaveformProps {
   name: string;
   tone: Tone;
   levels: SharedValue<number[]>;
-  lateMs: number;
+  delayMs: number;
+  gain: number;
 }
 
-function Lane({ name, tone, levels, lateMs }: LaneProps) {
-  const bars = useAnimatedProps(() => {
+function Waveform({ name, tone, levels, delayMs, gain }: WaveformProps) {
+  const pathProps = useAnimatedProps(() => {
     const history = levels.get();
-    const first = history.length - BARS - Math.round(lateMs / LEVEL_MS);
+    const firstIndex = history.length - BAR_COUNT - Math.round(delayMs / LEVEL_INTERVAL_MS);
     let d = '';
-    for (let bar = 0; bar < BARS; bar++) {
-      const length = Math.round(1 + (history[first + bar] ?? 0) * (HEIGHT - 5));
-      d += `M${(bar + 0.5) * PITCH} ${(HEIGHT - length) / 2}v${length}`;
+    for (let bar = 0; bar < BAR_COUNT; bar++) {
+      const length = Math.round(1 + gain * (history[firstIndex + bar] ?? 0) * (HEIGHT - 5));
+      d += `M${(bar + 0.5) * BAR_SPACING} ${(HEIGHT - length) / 2}v${length}`;
     }
     return { d };
   });
 
   return (
-    <Row>
-      <AppText variant="caps" tone={tone} maxFontSizeMultiplier={1.1} style={styles.name}>
+    <Row gap={GAP.small}>
+      <AppText variant="caps" tone={tone} maxFontSizeMultiplier={1} style={styles.name}>
         {name}
       </AppText>
       <View style={styles.bars}>
         <Svg
           width="100%"
           height={HEIGHT}
-          viewBox={`0 0 ${BARS * PITCH} ${HEIGHT}`}
+          viewBox={`0 0 ${BAR_COUNT * BAR_SPACING} ${HEIGHT}`}
           preserveAspectRatio="none"
         >
-          <MovingPath
-            animatedProps={bars}
+          <AnimatedPath
+            animatedProps={pathProps}
             stroke={useTone(tone)}
             strokeWidth={2.5}
             strokeLinecap="round"
@@ -56,26 +64,29 @@ function Lane({ name, tone, levels, lateMs }: LaneProps) {
 }
 
 /** The live voice, and under it the same shape as late as it is heard. */
-export function VoiceTrace({
-  levels,
-  delayMs,
-}: {
-  levels: SharedValue<number[]>;
-  delayMs: number;
-}) {
+export function VoiceTrace({ tool, delayMs }: { tool: DafTool; delayMs: number }) {
+  const { levels, append } = useLevelHistory(LEVEL_COUNT);
+  const isMuted = useStore(tool.daf, (state) => state.isEchoMuted);
+  const echoDescription = isMuted
+    ? 'with its echo muted'
+    : `and its echo ${delayMs} milliseconds later`;
+  useSubscription(tool.onInput, ({ samples }) => append([loudness(samples)]));
+
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Your voice, and its echo ${delayMs} milliseconds later`}
-    >
-      <Lane name="You" tone="soft" levels={levels} lateMs={0} />
-      <Lane name="Echo" tone="accent" levels={levels} lateMs={delayMs} />
+    <View accessible role="img" aria-label={`Your voice, ${echoDescription}`}>
+      <Waveform name="You" tone="soft" levels={levels} delayMs={0} gain={1} />
+      <Waveform
+        name={isMuted ? 'Muted' : 'Echo'}
+        tone="accent"
+        levels={levels}
+        delayMs={delayMs}
+        gain={isMuted ? 0 : 1}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  name: { width: 48 },
+  name: { width: 54 },
   bars: { flex: 1 },
 });

@@ -2,13 +2,13 @@ import { format } from 'date-fns/format';
 
 import { OUTPUTS } from '@/components/audio/outputs';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { useProfiles } from '@/hooks/useStores';
-import type { CalibrationProfile } from '@/lib/records';
+import { useCalibration } from '@/hooks/useStores';
+import type { CalibrationProfile } from '@/lib/schemas';
 import { formatSignedNumber } from '@/lib/format';
 
 import { LinkRow } from './LinkRow';
 
-function stateOf(profile?: CalibrationProfile) {
+function formatProfile(profile?: CalibrationProfile) {
   if (!profile) return 'not calibrated';
   const { measuredLatencyMs, userOffsetMs, updatedAt } = profile;
   return `${measuredLatencyMs} ms, offset ${formatSignedNumber(userOffsetMs)} · ${format(updatedAt, 'd MMM yyyy')}`;
@@ -16,9 +16,9 @@ function stateOf(profile?: CalibrationProfile) {
 
 export function CalibrationRow() {
   const navigation = useRootNavigation();
-  const profiles = useProfiles();
+  const profiles = useCalibration();
   const states = (['wired', 'usb'] as const).map(
-    (kind) => `${OUTPUTS[kind].name}: ${stateOf(profiles[kind])}`,
+    (kind) => `${OUTPUTS[kind].name}: ${formatProfile(profiles[kind])}`,
   );
   return (
     <LinkRow

@@ -1,5 +1,6 @@
 import type { IconName } from '@/components/ui';
-import type { CalibrationFailure, CalibrationStep } from '@/hooks/tools/useCalibration';
+import type { MeasurementFailure } from '@/stores/audio/measureRoundTrip';
+import type { CalibrationStep } from '@/stores/tools/calibrationTool';
 import type { AudioRoute } from '@/types/audio';
 
 interface Advice {
@@ -7,7 +8,7 @@ interface Advice {
   detail: string;
 }
 
-const FAILURES: Record<CalibrationFailure, Advice> = {
+const FAILURES: Record<MeasurementFailure, Advice> = {
   missing: {
     title: 'The clicks were not heard',
     detail: 'Turn the volume up, and hold the earbud right against the microphone.',
@@ -48,23 +49,23 @@ const MICROPHONES: Record<AudioRoute['input'], string> = {
   'built-in': 'Use this device’s own microphone, usually by the charging port.',
 };
 
-export function instructionsFor(
+export function getInstructions(
   step: CalibrationStep,
   route: AudioRoute,
-): Advice & { stage: string; icon: IconName } {
+): Advice & { eyebrow: string; icon: IconName } {
   switch (step.name) {
     case 'ready':
     case 'measuring':
       return {
-        stage: step.name === 'ready' ? 'Step 1 of 2' : 'Step 1 of 2 · Measuring',
+        eyebrow: step.name === 'ready' ? 'Step 1 of 2' : 'Step 1 of 2 · Measuring',
         icon: 'mic',
         title: 'Hold one earbud against the microphone',
         detail: `Take the headphones out of your ears and turn the volume up. ${MICROPHONES[route.input]} Five short clicks will play.`,
       };
     case 'failed': {
-      const { title, detail } = FAILURES[step.cause];
+      const { title, detail } = FAILURES[step.failure];
       return {
-        stage: 'Step 1 of 2 · Nothing was saved',
+        eyebrow: 'Step 1 of 2 · Nothing was saved',
         icon: 'refresh',
         title,
         detail: `${detail} Keep the headphones out of your ears.`,
@@ -72,14 +73,14 @@ export function instructionsFor(
     }
     case 'measured':
       return {
-        stage: `Your device’s own delay: ${step.latencyMs} ms`,
+        eyebrow: `Your device’s own delay: ${step.measurement.latencyMs} ms`,
         icon: 'headset',
         title: 'Turn the volume down, then put the headphones in',
         detail: 'Nothing plays until you continue. Then you will hear your own voice.',
       };
     case 'tuning':
       return {
-        stage: 'Step 2 of 2',
+        eyebrow: 'Step 2 of 2',
         icon: 'ear',
         title: 'Fine-tune by ear',
         detail: 'Speak, and adjust only if the echo seems early or late. Leaving it at 0 is fine.',
