@@ -1,75 +1,25 @@
-import { useState } from 'react';
+import { PacedView } from '@/components/paced/PacedView';
+import { ScreenContainer } from '@/components/ui';
+import { useVisit } from '@/hooks/practice/useVisit';
+import { useContent, useUnlocked, useVisitSetting } from '@/hooks/useStores';
+import { isContentAvailable } from '@/lib/access';
+import { getDefaultSet } from '@/stores/contentStore';
+import type { ScreenProps, VisitParams } from '@/types/navigation';
 
-import { BeatStage } from '@/components/paced/BeatStage';
-import { CurrentSentence } from '@/components/paced/CurrentSentence';
-import { PacedControls } from '@/components/paced/PacedControls';
-import { SetPicker } from '@/components/paced/SetPicker';
-import { SetSheet } from '@/components/paced/SetSheet';
-import { ElapsedTime } from '@/components/practice/ElapsedTime';
-import { HelpButton } from '@/components/practice/HelpButton';
-import { ToolLayout } from '@/components/practice/ToolLayout';
-import { ScreenContainer, PillButton, RoundButton, Row, TopBar } from '@/components/ui';
-import { usePacedSpeech } from '@/hooks/tools/usePacedSpeech';
-import { useFrame } from '@/hooks/useFrame';
+/** Resolves the selected set. One that is deleted, unknown or locked gives the default set. */
+function PacedVisit({ params }: { params: VisitParams | undefined }) {
+  const { settings, repeatsDaf } = useVisit(params);
+  const isUnlocked = useUnlocked();
+  const setId = useVisitSetting(settings, 'pacedSetId').value;
+  const selectedSet = useContent((content) => content.findSet(setId));
+  const isLoaded = useContent((content) => content.isLoaded);
+  if (setId && !selectedSet && !isLoaded) return <ScreenContainer accent="paced" bloom="middle" />;
 
-export function PacedScreen() {
-  const paced = usePacedSpeech();
-  const [choosing, setChoosing] = useState(false);
-  const { actionHeight } = useFrame();
-  const { practice, phase, place } = paced;
-  const idle = phase === 'idle';
-  const paused = phase === 'paused';
+  const set =
+    selectedSet && isContentAvailable(selectedSet, isUnlocked) ? selectedSet : getDefaultSet();
+  return <PacedView set={set} settings={settings} startsWithDaf={repeatsDaf} />;
+}
 
-  return (
-    <ScreenContainer accent="paced" bloom="middle">
-      <TopBar title="Paced speech">
-        <HelpButton tool="paced" />
-      </TopBar>
-      <ToolLayout
-        status={
-          <Row spread>
-            <SetPicker set={paced.set} place={place} onPress={() => setChoosing(true)} />
-            <ElapsedTime practice={practice} />
-          </Row>
-        }
-        stage={
-          <>
-            <BeatStage
-              place={place}
-              running={phase === 'running'}
-              pulseProgress={paced.pulseProgress}
-              onRestart={paced.restartSentence}
-              onSkip={paced.skipSentence}
-            />
-            <CurrentSentence script={paced.script} place={place} lit={!idle} />
-          </>
-        }
-        controls={<PacedControls />}
-        actions={
-          <>
-            <RoundButton
-              label={paused ? 'Resume' : 'Pause'}
-              icon={paused ? 'play' : 'pause'}
-              size={actionHeight}
-              disabled={idle}
-              onPress={paused ? practice.run : practice.pause}
-            />
-            <PillButton
-              label={idle ? 'Start' : 'Stop'}
-              icon={idle ? 'play' : 'stop'}
-              onPress={idle ? paced.start : practice.end}
-            />
-          </>
-        }
-      />
-      {choosing && (
-        <SetSheet
-          chosen={paced.set}
-          textSets={paced.textSets}
-          onChoose={paced.chooseSet}
-          onClose={() => setChoosing(false)}
-        />
-      )}
-    </ScreenContainer>
-  );
+export function PacedScreen({ route: { params } }: ScreenProps<'Paced'>) {
+  return <PacedVisit key={params?.sessionId} params={params} />;
 }

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { HelpButton } from '@/components/practice/HelpButton';
 import { TextFilters } from '@/components/read/TextFilters';
 import { TextRow } from '@/components/read/TextRow';
+import { OwnTextsLink } from '@/components/texts/OwnTextsLink';
 import { ScreenContainer, GroupLabel, TopBar, usePagePadding } from '@/components/ui';
-import { TEXTS } from '@/content/catalogue';
 import { useFrame } from '@/hooks/useFrame';
 import { filterTexts, type TextFilter } from '@/lib/texts';
 import { formatCount } from '@/lib/format';
@@ -16,14 +16,14 @@ export function ReadListScreen() {
   const [filter, setFilter] = useState<TextFilter>({ level: null, topic: null });
   const { isWide } = useFrame();
   const { paddingHorizontal, paddingBottom } = usePagePadding();
-  const texts = filterTexts(TEXTS, filter);
+  const texts = filterTexts(filter);
   // Half on the list and half on each cell, which also parts the columns.
   const halfGutter = { paddingHorizontal: paddingHorizontal / 2 };
 
   return (
     <ScreenContainer accent="read" bottomless>
       <TopBar title="Read aloud">
-        <HelpButton tool="read" />
+        <HelpButton topic="read" />
       </TopBar>
       <FlashList
         data={texts}
@@ -34,6 +34,7 @@ export function ReadListScreen() {
         contentContainerStyle={{ ...halfGutter, paddingBottom }}
         ListHeaderComponent={
           <View style={halfGutter}>
+            <OwnTextsLink />
             <TextFilters filter={filter} onChange={setFilter} />
             <GroupLabel>{formatCount(texts.length, 'text')}</GroupLabel>
           </View>

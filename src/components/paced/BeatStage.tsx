@@ -1,35 +1,91 @@
-import { StyleSheet } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Orb, RoundButton, Row } from '@/components/ui';
-import type { PlaceStore } from '@/hooks/practice/usePacer';
-import { useSetting } from '@/hooks/useStores';
+import { useBeatPulse } from '@/hooks/practice/useBeatPulse';
+import { useIsScreenReaderOn } from '@/hooks/useIsScreenReaderOn';
+import { useVisitSetting } from '@/hooks/useStores';
+import type { PacerPractice } from '@/stores/practice/pacerPractice';
 import { COLUMN_WIDTH, GAP } from '@/theme';
 
-interface Props {
-  place: PlaceStore;
-  running: boolean;
-  pulseProgress: SharedValue<number>;
-  onRestart(): void;
-  onSkip(): void;
-}
-
-export function BeatStage({ place, running, pulseProgress, onRestart, onSkip }: Props) {
-  const [rateSpm] = useSetting('pacedRateSpm');
-  const wait = useStore(place, (now) => (running ? now.wait : 0));
+function SteadyCircle({ practice: { pacer, settings } }: { practice: PacerPractice }) {
+  const pulseProgress = useBeatPulse(pacer);
+  const rateSpm = useVisitSetting(settings, 'pacedRateSpm').value;
+  const restBeatCount = useStore(pacer, ({ step }) => step.restBeatCount);
   const face =
-    wait > 0 ? { value: String(wait), unit: 'breathe' } : { value: String(rateSpm), unit: 'SPM' };
+    restBeatCount > 0
+      ? { value: String(restBeatCount), unit: 'rest' }
+      : { value: String(rateSpm), unit: 'SPM' };
 
   return (
-    <Row gap={GAP.tight} style={styles.stage}>
-      <RoundButton label="Repeat sentence" icon="play-skip-back" tone="soft" onPress={onRestart} />
+    <View testID="beat-circle" style={styles.circle}>
       <Orb face={face} pulseProgress={pulseProgress} />
-      <RoundButton label="Next sentence" icon="play-skip-forward" tone="soft" onPress={onSkip} />
+    </View>
+  );
+}
+
+function TapCircle({ practice }: { practice: PacerPractice }) {
+  const { pacer, session } = practice;
+  const pulseProgress = useBeatPulse(pacer);
+  const tapRate = useStore(pacer, (state) => state.tapRate);
+  const isScreenReaderOn = useIsScreenReaderOn();
+  const face =
+    tapRate === null ? { value: 'Tap', unit: 'here' } : { value: String(tapRate), unit: 'SPM' };
+
+  async function handleTap() {
+    if (session.getState().phase === 'idle') await practice.start();
+    pacer.tap();
+  }
+
+  // A beat is the touch-down, which a screen reader's activation does not send.
+  const tapHandler = isScreenReaderOn ? { onPress: handleTap } : { onPressIn: handleTap };
+  return (
+    <Pressable
+      role="button"
+      aria-label="Next syllable"
+      testID="beat-circle"
+      android_disableSound
+      style={styles.circle}
+      {...tapHandler}
+    >
+      <Orb face={face} pulseProgress={pulseProgress} />
+    </Pressable>
+  );
+}
+
+interface Props {
+  practice: PacerPractice;
+  /** False in Free talk. */
+  hasSentences: boolean;
+}
+
+export function BeatStage({ practice, hasSentences }: Props) {
+  const { pacer, settings } = practice;
+  const isSelfPaced = useVisitSetting(settings, 'selfPaced').value;
+  return (
+    <Row gap={GAP.tight} style={styles.stage}>
+      {hasSentences && (
+        <RoundButton
+          label="Back a sentence"
+          icon="play-skip-back"
+          tone="soft"
+          onPress={pacer.moveBack}
+        />
+      )}
+      {isSelfPaced ? <TapCircle practice={practice} /> : <SteadyCircle practice={practice} />}
+      {hasSentences && (
+        <RoundButton
+          label="Next sentence"
+          icon="play-skip-forward"
+          tone="soft"
+          onPress={pacer.skipSentence}
+        />
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 8, alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
+  stage: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
+  circle: { flex: 1, alignSelf: 'stretch' },
 });

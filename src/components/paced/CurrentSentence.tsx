@@ -1,52 +1,95 @@
 import { useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { LitText } from '@/components/practice/LitText';
+import { HighlightedSentence } from '@/components/pacer/HighlightedSentence';
+import { WordFlow } from '@/components/pacer/WordFlow';
 import { AppText } from '@/components/ui';
-import type { PlaceStore } from '@/hooks/practice/usePacer';
 import { useFrame } from '@/hooks/useFrame';
-import { type Script, withDots } from '@/lib/pace/script';
+import { formatDottedSentence, type PacerSentence } from '@/lib/pace/pacerSentences';
+import type { PacerController } from '@/stores/practice/pacerController';
+import { GAP } from '@/theme';
 
-const LONG_SENTENCE_LETTERS = 52;
-
-interface Props {
-  script: Script;
-  place: PlaceStore;
-  lit: boolean;
+interface LayerProps {
+  pacer: PacerController;
+  sentenceIndex: number;
+  isVisible: boolean;
 }
 
-/** The sentence being said with the next one under it, in a box whose size no sentence changes. */
-export function CurrentSentence({ script, place, lit }: Props) {
-  const { isCompact, isTablet } = useFrame();
-  const index = useStore(place, (now) => now.sentence);
-  // Deferred, so that the beat's render contains only the highlighted sentence.
-  const next = useDeferredValue(script[(index + 1) % script.length]);
-  const isLong = (script[index]?.text.length ?? 0) > LONG_SENTENCE_LETTERS;
-  const size = isCompact ? 0.72 : isTablet ? 1.15 : 0.96;
+function SentenceLayer({ pacer, sentenceIndex, isVisible }: LayerProps) {
+  const { textScale, isCompact } = useFrame();
+  const sentences = useStore(pacer, (state) => state.sentences);
+  const sentence = sentences[sentenceIndex];
+  const nextSentence = sentences[(sentenceIndex + 1) % sentences.length];
+  if (!sentence || !nextSentence) return null;
 
   return (
-    <LitText
-      centred
-      variant="sentence"
-      scale={size * (isLong ? 0.78 : 1)}
-      spokenTone="accent"
-      script={script}
-      paragraphs={[[index]]}
-      place={place}
-      lit={lit}
-      minHeight={180 * size}
+    <View
+      aria-hidden={!isVisible}
+      style={[
+        styles.layer,
+        !isVisible && styles.hidden,
+        { gap: isCompact ? GAP.tight : GAP.small },
+      ]}
     >
-      {next && (
-        <AppText
-          tone="soft"
-          scale={isCompact ? 0.92 : size * 1.15}
-          centred
-          role="group"
-          aria-label={`Next: ${next.text}`}
-        >
-          {withDots(next.units)}
-        </AppText>
-      )}
-    </LitText>
+      <WordFlow scale={textScale} centred>
+        <HighlightedSentence
+          pacer={pacer}
+          sentenceIndex={sentenceIndex}
+          words={sentence.words}
+          variant="sentence"
+          scale={textScale}
+          spokenTone="accent"
+          highlightTestID="active-syllable"
+        />
+      </WordFlow>
+      <AppText
+        tone="soft"
+        scale={1.15 * textScale}
+        centred
+        role="group"
+        aria-label={`Next: ${nextSentence.text}`}
+      >
+        {formatDottedSentence(nextSentence)}
+      </AppText>
+    </View>
   );
 }
+
+function findLongestIndex(sentences: PacerSentence[]): number {
+  const lengths = sentences.map(({ text, unitCount }) => text.length + unitCount);
+  return lengths.indexOf(Math.max(...lengths));
+}
+
+/**
+ * The sentence being said, with the next one under it. Two more are mounted invisibly: the set's
+ * longest, which keeps the height constant, and the following one, so that its first beat is quick.
+ */
+export function CurrentSentence({ pacer }: { pacer: PacerController }) {
+  const sentences = useStore(pacer, (state) => state.sentences);
+  const currentIndex = useStore(pacer, ({ step }) => step.sentenceIndex);
+  const deferredIndex = useDeferredValue(currentIndex);
+  const preloadedIndex = (deferredIndex + 1) % sentences.length;
+  const longestIndex = findLongestIndex(sentences);
+  const mountedIndexes = new Set([longestIndex, deferredIndex, preloadedIndex, currentIndex]);
+
+  return (
+    <View style={styles.layers}>
+      {[...mountedIndexes].map((index) => (
+        <SentenceLayer
+          key={index}
+          pacer={pacer}
+          sentenceIndex={index}
+          isVisible={index === currentIndex}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layers: { flexDirection: 'row' },
+  // The negative margin overlaps the layers, while the tallest still sets the row's height.
+  layer: { width: '100%', marginRight: '-100%', justifyContent: 'center' },
+  hidden: { opacity: 0 },
+});

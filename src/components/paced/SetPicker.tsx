@@ -3,34 +3,37 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon, AppPressable, useSurface, AppText } from '@/components/ui';
-import type { PlaceStore } from '@/hooks/practice/usePacer';
+import type { PacerController } from '@/stores/practice/pacerController';
 import { CORNER, GAP } from '@/theme';
-import type { PacedSet } from '@/types/content';
+import type { PacedContent } from '@/types/content';
 
 interface Props {
-  set: PacedSet;
-  place: PlaceStore;
+  set: PacedContent;
+  pacer: PacerController;
   onPress(): void;
 }
 
-export function SetPicker({ set, place, onPress }: Props) {
+export function SetPicker({ set, pacer, onPress }: Props) {
   const surface = useSurface();
   // Deferred, so that the counter does not delay the first highlight of a sentence.
-  const sentenceIndex = useDeferredValue(useStore(place, (state) => state.sentence));
-  const position = `${sentenceIndex + 1} of ${set.sentences.length}`;
+  const sentenceIndex = useDeferredValue(useStore(pacer, ({ step }) => step.sentenceIndex));
+  const sentenceCount = useStore(pacer, ({ sentences }) => sentences.length);
+  const position = set.sentences && `${sentenceIndex + 1} of ${sentenceCount}`;
 
   return (
     <AppPressable
-      aria-label={`Exercise: ${set.title}, ${position}`}
+      aria-label={position ? `Exercise: ${set.title}, ${position}` : `Exercise: ${set.title}`}
       onPress={onPress}
       style={[styles.picker, surface]}
     >
       <AppText variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
         {set.title}
       </AppText>
-      <AppText variant="smallStrong" tone="soft" tabular maxFontSizeMultiplier={1.2}>
-        {position}
-      </AppText>
+      {position && (
+        <AppText variant="smallStrong" tone="soft" tabular maxFontSizeMultiplier={1.2}>
+          {position}
+        </AppText>
+      )}
       <Icon name="chevron-down" size={16} />
     </AppPressable>
   );

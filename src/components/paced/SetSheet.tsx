@@ -1,35 +1,86 @@
-import { GroupLabel, Sheet, AppText } from '@/components/ui';
-import { PACED_SETS } from '@/content/catalogue';
-import type { PacedSet } from '@/types/content';
+import { View } from 'react-native';
 
-import { SetOption } from './SetOption';
+import { OwnTextsLink } from '@/components/texts/OwnTextsLink';
+import { GroupLabel, OptionRow, Sheet } from '@/components/ui';
+import {
+  formatLevelAndTopic,
+  FREE_TALK,
+  LEVELS,
+  PACED_SETS,
+  TEXTS,
+  toSetId,
+} from '@/content/catalogue';
+import { useLastPractised } from '@/hooks/log/useLastPractised';
+import { useOwnTexts, useStores, useUnlocked, useVisitSetting } from '@/hooks/useStores';
+import { isContentAvailable } from '@/lib/access';
+import { capitalize } from '@/lib/format';
+import type { VisitSettings } from '@/stores/practice/visitSettings';
+
+/** The rest are reached through My texts. */
+const RECENT_TEXT_COUNT = 5;
+
+interface SetChoice {
+  id: string;
+  title: string;
+  aim?: string;
+  suggestedSpm?: number;
+}
+
+function SetRow({ choice, ...row }: { choice: SetChoice; selected: boolean; onPress(): void }) {
+  const lastPractised = useLastPractised('setId', choice.id);
+  const detail = [choice.aim, lastPractised && capitalize(lastPractised)]
+    .filter(Boolean)
+    .join('\n');
+  return <OptionRow {...row} title={choice.title} detail={detail || undefined} />;
+}
 
 interface Props {
-  chosen: PacedSet;
-  textSets: PacedSet[];
-  onChoose(set: PacedSet): void;
+  settings: VisitSettings;
+  selectedId: string;
   onClose(): void;
 }
 
-export function SetSheet({ chosen, textSets, onChoose, onClose }: Props) {
-  const offer = (set: PacedSet) => (
-    <SetOption
-      key={set.id}
-      set={set}
-      chosen={set.id === chosen.id}
-      onChoose={() => {
-        onChoose(set);
-        onClose();
-      }}
+export function SetSheet({ settings, selectedId, onClose }: Props) {
+  const { toasts } = useStores();
+  const isUnlocked = useUnlocked();
+  const rate = useVisitSetting(settings, 'pacedRateSpm');
+  const ownChoices = useOwnTexts((state) => state.texts)
+    .slice(0, RECENT_TEXT_COUNT)
+    .map(({ id, title }) => ({ id: toSetId(id), title }));
+  const textChoices = TEXTS.filter((text) => isContentAvailable(text, isUnlocked)).map((text) => ({
+    id: toSetId(text.id),
+    title: text.title,
+    aim: formatLevelAndTopic(text),
+    suggestedSpm: LEVELS[text.level].suggestedSpm,
+  }));
+
+  function handleSelect({ id, suggestedSpm }: SetChoice) {
+    settings.saveValue('pacedSetId', id);
+    onClose();
+    if (!suggestedSpm || suggestedSpm === rate.value || settings.getValues().selfPaced) return;
+    const action = { label: `Use ${suggestedSpm} SPM`, onPress: () => rate.onChange(suggestedSpm) };
+    toasts.show({ kind: 'note', text: 'Suggested rate', action });
+  }
+
+  const renderChoice = (choice: SetChoice) => (
+    <SetRow
+      key={choice.id}
+      choice={choice}
+      selected={choice.id === selectedId}
+      onPress={() => handleSelect(choice)}
     />
   );
 
   return (
     <Sheet title="Exercises" onClose={onClose}>
-      <AppText tone="soft">Choose a set, or tap its suggested rate to use that too.</AppText>
-      {PACED_SETS.map(offer)}
-      <GroupLabel>From Read aloud</GroupLabel>
-      {textSets.map(offer)}
+      <View>
+        <OwnTextsLink />
+        {ownChoices.map(renderChoice)}
+        <GroupLabel>Sets</GroupLabel>
+        {[...PACED_SETS, FREE_TALK].map(renderChoice)}
+        <GroupLabel>From Read aloud</GroupLabel>
+        {textChoices.map(renderChoice)}
+      </View>
     </Sheet>
   );
 }

@@ -1,21 +1,24 @@
 import { SwitchRow } from '@/components/ui';
 import { useSetting, useStores } from '@/hooks/useStores';
+import { useServices } from '@/services/Services';
 
 export function VibrationSwitch() {
-  const { cues } = useStores();
-  const [on, setOn] = useSetting('vibrationOn');
+  const { vibration } = useServices();
+  const { haptics } = useStores();
+  const [isOn, setIsOn] = useSetting('vibrationOn');
 
-  function change(next: boolean) {
-    setOn(next);
-    if (next) cues.pulse('beat');
+  function handleChange(nextIsOn: boolean) {
+    setIsOn(nextIsOn);
+    if (nextIsOn) haptics.playBeat();
   }
 
+  if (!vibration.isSupported) return null;
   return (
     <SwitchRow
       label="Vibrate on each beat"
       icon="phone-portrait-outline"
-      on={on}
-      onChange={change}
+      on={isOn}
+      onChange={handleChange}
     />
   );
 }

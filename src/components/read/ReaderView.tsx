@@ -1,134 +1,107 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AudioWarnings } from '@/components/audio/AudioWarnings';
-import { DelayControl } from '@/components/daf/DelayControl';
-import { ElapsedTime } from '@/components/practice/ElapsedTime';
+import { PacerOptions } from '@/components/pacer/PacerOptions';
+import { PacerSoundSheet } from '@/components/pacer/PacerSoundSheet';
+import { ReadyButton } from '@/components/pacer/ReadyButton';
 import { HelpButton } from '@/components/practice/HelpButton';
-import { LitText } from '@/components/practice/LitText';
 import { ToolLayout } from '@/components/practice/ToolLayout';
-import {
-  ScreenContainer,
-  PillButton,
-  Quantity,
-  RoundButton,
-  Row,
-  Sheet,
-  Stepper,
-  TopBar,
-  AppText,
-} from '@/components/ui';
-import { levelAndTopic } from '@/content/catalogue';
-import { useReader } from '@/hooks/tools/useReader';
-import { useFrame } from '@/hooks/useFrame';
-import { useSetting } from '@/hooks/useStores';
-import { paragraphsOf } from '@/lib/pace/script';
-import { PACE_WPM } from '@/lib/ranges';
-import { GAP } from '@/theme';
-import type { ReadingText } from '@/types/content';
+import { IconDisc, PillButton, ScreenContainer, Sheet, TopBar } from '@/components/ui';
+import { ContentRow } from '@/components/unlock/ContentRow';
+import { usePacerPractice } from '@/hooks/practice/usePacerPractice';
+import { usePacerSheets } from '@/hooks/practice/usePacerSheets';
+import { useVisit } from '@/hooks/practice/useVisit';
+import { useStores } from '@/hooks/useStores';
+import { getSentenceStart } from '@/lib/pace/pacerSteps';
+import { findNextText } from '@/lib/texts';
+import { createReaderTool } from '@/stores/tools/readerTool';
+import type { ReaderContent } from '@/types/content';
+import type { VisitParams } from '@/types/navigation';
 
-import { ReaderDaf } from './ReaderDaf';
-import { ReadingProgress } from './ReadingProgress';
+import { ReaderControls } from './ReaderControls';
+import { ReaderStatus } from './ReaderStatus';
+import { ReaderText } from './ReaderText';
 
-export function ReaderView({ text, onLeave }: { text: ReadingText; onLeave(): void }) {
-  const reader = useReader(text);
-  const { practice, running, finished, underWay, script, place, echo, dafOn } = reader;
-  const { isTablet, isCompact } = useFrame();
-  const [wpm, setWpm] = useSetting('readWpm');
-  const [adjustingDaf, setAdjustingDaf] = useState(false);
-  const goLabel = finished ? 'Read again' : underWay ? 'Resume' : 'Start';
+interface Props {
+  text: ReaderContent;
+  params: VisitParams;
+  onFinish(): void;
+}
+
+export function ReaderView({ text, params, onFinish }: Props) {
+  const stores = useStores();
+  const { settings, repeatsDaf } = useVisit(params);
+  const [practice] = useState(() => createReaderTool(stores, settings, text));
+  const [startsWithDaf] = useState(
+    () => repeatsDaf && stores.entitlement.getState().value.unlocked,
+  );
+  const { phase, isDafOn, isOpening, problems } = usePacerPractice(practice, startsWithDaf);
+  const { openSheet, showSheet, closeSheet } = usePacerSheets(practice);
+  const { pacer } = practice;
+  const isFinished = useStore(practice, ({ finishedSec }) => finishedSec !== null);
+  const hasMoved = useStore(pacer, ({ step }) => step.sentenceIndex + step.unitIndex > 0);
+  const nextText = isFinished ? findNextText(text.id) : undefined;
+
+  function readAgain() {
+    pacer.moveTo(getSentenceStart(0));
+    void practice.start();
+  }
+
+  function getMainAction() {
+    if (phase === 'running')
+      return { label: 'Pause', icon: 'pause', onPress: practice.pause } as const;
+    if (isFinished) return { label: 'Read again', icon: 'refresh', onPress: readAgain } as const;
+    const label = phase === 'paused' || hasMoved ? 'Resume' : 'Start';
+    return { label, icon: 'play', onPress: practice.start } as const;
+  }
 
   return (
     <ScreenContainer accent="read">
       <TopBar title={text.title}>
-        <HelpButton tool="read" />
+        <HelpButton topic="read" />
       </TopBar>
       <ToolLayout
         largeStage
         status={
           <>
-            <Row>
-              <View style={styles.progress}>
-                <Row spread>
-                  <AppText variant="caps" tone="soft" style={styles.caption}>
-                    {finished ? 'Finished' : levelAndTopic(text)}
-                  </AppText>
-                  <ElapsedTime practice={practice} />
-                </Row>
-                <ReadingProgress script={script} place={place} finished={finished} />
-              </View>
-              <RoundButton
-                label="Back a sentence"
-                icon="arrow-undo-outline"
-                onPress={reader.backASentence}
+            <ReaderStatus practice={practice} caption={text.caption} />
+            {nextText && (
+              <ContentRow
+                title="Next text"
+                detail={nextText.title}
+                leading={<IconDisc name="book" />}
+                content={nextText}
+                destination={['Reader', { id: nextText.id }]}
               />
-            </Row>
-            <AudioWarnings problems={reader.problems} />
+            )}
+            <AudioWarnings problems={problems} />
           </>
         }
         stage={
-          <LitText
-            variant="reading"
-            scale={isTablet ? 1.1 : isCompact ? 0.86 : 1}
-            spokenTone="faint"
-            script={script}
-            paragraphs={paragraphsOf(script)}
-            place={place}
-            lit={underWay}
-            onPick={reader.goTo}
-            minHeight={130}
-            style={styles.text}
-          />
-        }
-        controls={
           <>
-            <Stepper
-              name="pace"
-              unit="words a minute"
-              value={wpm}
-              range={PACE_WPM}
-              onChange={setWpm}
-            >
-              <Quantity
-                value={wpm}
-                unit="words a minute"
-                variant={isCompact ? 'heading' : 'title'}
-              />
-            </Stepper>
-            <ReaderDaf
-              on={dafOn}
-              plan={echo.plan}
-              onChange={reader.switchDaf}
-              onShowAll={() => setAdjustingDaf(true)}
-            />
+            <ReaderText text={text} pacer={pacer} />
+            <ReadyButton practice={practice} modeSetting="readSentenceMode" />
           </>
         }
+        controls={<ReaderControls practice={practice} isDafOn={isDafOn} onShowSheet={showSheet} />}
         actions={
           <>
-            <PillButton variant="plain" label="Finish" onPress={onLeave} />
+            <PillButton variant="plain" label="Finish" dismisses onPress={onFinish} />
             <PillButton
-              label={running ? 'Pause' : goLabel}
-              icon={running ? 'pause' : finished ? 'refresh' : 'play'}
-              disabled={!running && dafOn && echo.blocked}
-              busy={echo.status === 'opening'}
-              onPress={running ? reader.pause : reader.read}
+              {...getMainAction()}
+              actionId={phase === 'running' ? 'pause' : 'start'}
+              busy={isOpening}
             />
           </>
         }
       />
-      {adjustingDaf && (
-        <Sheet title="DAF while reading" onClose={() => setAdjustingDaf(false)}>
-          <Quantity value={echo.plan.delayMs} unit="ms delay" />
-          <DelayControl plan={echo.plan} />
+      {openSheet === 'options' && (
+        <Sheet title="Options" onClose={closeSheet}>
+          <PacerOptions settings={settings} modeSetting="readSentenceMode" />
         </Sheet>
       )}
+      {openSheet === 'sound' && <PacerSoundSheet settings={settings} onClose={closeSheet} />}
     </ScreenContainer>
   );
 }
-
-const styles = StyleSheet.create({
-  progress: { flex: 1, gap: GAP.small },
-  caption: { flexShrink: 1 },
-  // About 60 characters a line.
-  text: { width: '100%', maxWidth: 760, alignSelf: 'center' },
-});

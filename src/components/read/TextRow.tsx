@@ -1,9 +1,10 @@
-import { IconDisc, type IconName, AppText } from '@/components/ui';
+import { AppText, IconDisc, type IconName } from '@/components/ui';
 import { ContentRow } from '@/components/unlock/ContentRow';
-import { levelAndTopic } from '@/content/catalogue';
+import { formatLevelAndTopic } from '@/content/catalogue';
+import { useLastPractised } from '@/hooks/log/useLastPractised';
 import { useSetting } from '@/hooks/useStores';
-import { openingWords, readingTime } from '@/lib/texts';
-import type { ReadingText, TextTopic } from '@/types/content';
+import { formatExcerpt, formatReadingTime } from '@/lib/texts';
+import type { BundledText, TextTopic } from '@/types/content';
 
 const ICONS: Record<TextTopic, IconName> = {
   everyday: 'cafe',
@@ -12,22 +13,23 @@ const ICONS: Record<TextTopic, IconName> = {
   story: 'book',
 };
 
-export function TextRow({ text }: { text: ReadingText }) {
+export function TextRow({ text }: { text: BundledText }) {
   const [wpm] = useSetting('readWpm');
-  const facts = `${levelAndTopic(text)} · ${readingTime(text, wpm)}`;
+  const details = `${formatLevelAndTopic(text)} · ${formatReadingTime(text, wpm)}`;
   return (
     <ContentRow
-      kind="text"
-      item={text}
+      content={text}
+      destination={['Reader', { id: text.id }]}
       title={text.title}
-      spokenDetail={facts}
+      spokenDetail={details}
+      lastPractised={useLastPractised('textId', text.id)}
       leading={<IconDisc name={ICONS[text.topic]} />}
     >
       <AppText variant="small" tone="soft" numberOfLines={1}>
-        {openingWords(text)}
+        {formatExcerpt(text)}
       </AppText>
       <AppText variant="smallStrong" tone="accent">
-        {facts}
+        {details}
       </AppText>
     </ContentRow>
   );

@@ -6,15 +6,15 @@ import { useServices } from '@/services/Services';
 import { useStores } from '../useStores';
 import { useSubscription } from '../useSubscription';
 
-/** Calls back whenever the screen is covered or closed, or the app goes to the background. */
-export function useScreenExit(onLeave: (cause: 'screen' | 'background') => void) {
+/** Calls `onExit` when the user covers or closes the screen, or the app enters the background. */
+export function useScreenExit(onExit: (reason: 'user' | 'background') => void) {
   const navigation = useNavigation();
-  const { device } = useStores();
-  const leaveScreen = useEffectEvent(() => onLeave('screen'));
+  const { permission } = useStores();
+  const handleUserExit = useEffectEvent(() => onExit('user'));
 
   useSubscription(useServices().appLifecycle.onChange, (state) => {
-    if (state === 'background' && !device.getState().isRequestingPermission) onLeave('background');
+    if (state === 'background' && !permission.getState().isRequesting) onExit('background');
   });
-  useEffect(() => navigation.addListener('blur', () => leaveScreen()), [navigation]);
-  useEffect(() => () => leaveScreen(), []);
+  useEffect(() => navigation.addListener('blur', () => handleUserExit()), [navigation]);
+  useEffect(() => () => handleUserExit(), []);
 }
