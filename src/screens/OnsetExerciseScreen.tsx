@@ -1,13 +1,24 @@
 import { ExerciseView } from '@/components/onset/ExerciseView';
 import { ContentGate } from '@/components/unlock/ContentGate';
-import { findExercise } from '@/content/catalogue';
+import { useContent } from '@/hooks/useStores';
 import type { ScreenProps } from '@/types/navigation';
 
-export function OnsetExerciseScreen({ navigation, route }: ScreenProps<'OnsetExercise'>) {
-  const leave = () => navigation.popTo('OnsetList');
+export function OnsetExerciseScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'OnsetExercise'>) {
+  const item = useContent((content) => content.findExercise(params.id));
+  const isFromList = !item?.ownTextId && !params.sessionId;
+  const handleFinish = () => (isFromList ? navigation.popTo('OnsetList') : navigation.goBack());
   return (
-    <ContentGate kind="exercise" item={findExercise(route.params.id)}>
-      {(exercise) => <ExerciseView key={exercise.id} exercise={exercise} onLeave={leave} />}
+    <ContentGate kind="exercise" item={item} destination={['OnsetExercise', params]}>
+      {(exercise) => (
+        <ExerciseView
+          key={`${exercise.id}:${params.sessionId}`}
+          exercise={exercise}
+          onFinish={handleFinish}
+        />
+      )}
     </ContentGate>
   );
 }

@@ -1,5 +1,6 @@
 import { StageGroup } from '@/components/onset/StageGroup';
 import { HelpButton } from '@/components/practice/HelpButton';
+import { OwnTextsLink } from '@/components/texts/OwnTextsLink';
 import { ScreenContainer, Columns, ScrollPage, TopBar, AppText } from '@/components/ui';
 import { STAGES } from '@/content/catalogue';
 
@@ -7,12 +8,14 @@ export function OnsetListScreen() {
   return (
     <ScreenContainer accent="onset" bottomless>
       <TopBar title="Easy onset">
-        <HelpButton tool="onset" />
+        <HelpButton topic="onset" />
       </TopBar>
       <ScrollPage>
         <AppText tone="soft" centred>
-          From a quiet breath to whole sentences.
+          Practise starting softly, as another way into a hard word. Go from a quiet breath to whole
+          sentences.
         </AppText>
+        <OwnTextsLink />
         <Columns>
           {STAGES.map((stage) => (
             <StageGroup key={stage} stage={stage} />

@@ -1,68 +1,84 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AudioWarnings } from '@/components/audio/AudioWarnings';
 import { ElapsedTime } from '@/components/practice/ElapsedTime';
 import { HelpButton } from '@/components/practice/HelpButton';
-import { TitleBlock } from '@/components/practice/TitleBlock';
 import { ToolLayout } from '@/components/practice/ToolLayout';
-import { ScreenContainer, PillButton, Row, TopBar, AppText } from '@/components/ui';
-import { STAGE_NAMES } from '@/content/catalogue';
-import { useOnsetExercise } from '@/hooks/tools/useOnsetExercise';
-import type { Exercise, OnsetStage } from '@/types/content';
+import { AppText, PillButton, Row, ScreenContainer, TopBar } from '@/components/ui';
+import { useAudioStream } from '@/hooks/audio/useAudioStream';
+import { useSessionPhase } from '@/hooks/practice/useSessionPhase';
+import { useStores } from '@/hooks/useStores';
+import { createOnsetTool } from '@/stores/tools/onsetTool';
+import type { OnsetContent } from '@/types/content';
 
+import { AttemptAdvice } from './AttemptAdvice';
+import { CurrentPrompt } from './CurrentPrompt';
+import { ExerciseResult } from './ExerciseResult';
 import { RiseMeter } from './RiseMeter';
 import { Verdict } from './Verdict';
 
-const PROMPT_SCALES: Partial<Record<OnsetStage, number>> = { phrase: 1.5, sentence: 1.25 };
+export function ExerciseView({ exercise, onFinish }: { exercise: OnsetContent; onFinish(): void }) {
+  const stores = useStores();
+  const [tool] = useState(() => createOnsetTool(stores, exercise));
+  const isListening = useSessionPhase(tool) === 'running';
+  const isComplete = useStore(tool, (state) => state.isComplete);
+  const stream = useAudioStream(tool.stream, 'listen');
 
-export function ExerciseView({ exercise, onLeave }: { exercise: Exercise; onLeave(): void }) {
-  const { practice, listening, line, meter, promptIndex, outcome, counts, listen, nextPrompt } =
-    useOnsetExercise(exercise);
-  const { title, order, stage, prompts, coaching } = exercise;
+  const startOnMount = useEffectEvent(() => {
+    if (!stream.isBlocked) void tool.start();
+  });
+  useEffect(() => startOnMount(), []);
+
+  function getMainAction() {
+    if (stream.status !== 'closed') {
+      return { label: 'Next prompt', icon: 'arrow-forward', onPress: tool.advancePrompt } as const;
+    }
+    const startAction = { disabled: stream.isBlocked, onPress: tool.start };
+    if (isComplete) return { ...startAction, label: 'Go again', icon: 'refresh' } as const;
+    return { ...startAction, label: 'Start', icon: 'mic' } as const;
+  }
+
+  const attemptSlots = {
+    stage: (
+      <>
+        <CurrentPrompt tool={tool} prompts={exercise.prompts} />
+        <RiseMeter tool={tool} />
+      </>
+    ),
+    controls: <AttemptAdvice tool={tool} isVoiced={exercise.stage !== 'breath'} />,
+    pinned: <Verdict tool={tool} isListening={isListening} />,
+  };
+  const resultSlots = { stage: <ExerciseResult tool={tool} exerciseId={exercise.id} /> };
 
   return (
     <ScreenContainer accent="onset" bloom="middle">
-      <TopBar title={title}>
-        <HelpButton tool="onset" />
+      <TopBar title={exercise.title}>
+        <HelpButton topic="onset" />
       </TopBar>
       <ToolLayout
         status={
           <>
             <Row spread>
-              <AppText variant="caps" tone="soft" style={styles.caption}>
-                Exercise {order} · {STAGE_NAMES[stage]}
+              <AppText
+                variant="caps"
+                tone="soft"
+                maxFontSizeMultiplier={1.4}
+                style={styles.caption}
+              >
+                {exercise.caption}
               </AppText>
-              <ElapsedTime practice={practice} />
+              {!isComplete && <ElapsedTime session={tool.session} />}
             </Row>
-            <AudioWarnings problems={line.problems} />
+            <AudioWarnings problems={stream.problems} />
           </>
         }
-        stage={
-          <>
-            <View style={styles.prompt}>
-              <TitleBlock
-                eyebrow={`Prompt ${promptIndex + 1} of ${prompts.length}`}
-                title={prompts[promptIndex] ?? ''}
-                titleScale={PROMPT_SCALES[stage] ?? 2.1}
-                detail={coaching}
-              />
-            </View>
-            <RiseMeter
-              levels={meter.levels}
-              liveness={meter.liveness}
-              attempt={outcome && 'curve' in outcome ? outcome : null}
-            />
-          </>
-        }
-        controls={<Verdict listening={listening} outcome={outcome} counts={counts} />}
+        {...(isComplete ? resultSlots : attemptSlots)}
         actions={
           <>
-            <PillButton variant="plain" label="Finish" onPress={onLeave} />
-            {line.status === 'closed' ? (
-              <PillButton label="Start" icon="mic" disabled={line.blocked} onPress={listen} />
-            ) : (
-              <PillButton label="Next prompt" icon="arrow-forward" onPress={nextPrompt} />
-            )}
+            <PillButton variant="plain" label="Finish" dismisses onPress={onFinish} />
+            <PillButton {...getMainAction()} />
           </>
         }
       />
@@ -72,5 +88,4 @@ export function ExerciseView({ exercise, onLeave }: { exercise: Exercise; onLeav
 
 const styles = StyleSheet.create({
   caption: { flexShrink: 1 },
-  prompt: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -1,21 +1,34 @@
 import { StyleSheet, View } from 'react-native';
 
-import { GroupLabel, useSurface, AppText } from '@/components/ui';
+import { AppText, GroupLabel, useSurface } from '@/components/ui';
 import { ContentRow } from '@/components/unlock/ContentRow';
 import { EXERCISES, STAGE_NAMES } from '@/content/catalogue';
+import { useLastPractised } from '@/hooks/log/useLastPractised';
 import { useUnlocked } from '@/hooks/useStores';
 import { isContentAvailable } from '@/lib/access';
 import { CORNER } from '@/theme';
-import type { Exercise, OnsetStage } from '@/types/content';
+import type { BundledExercise, OnsetStage } from '@/types/content';
 
-function OrderDisc({ exercise }: { exercise: Exercise }) {
+function ExerciseRow({ exercise }: { exercise: BundledExercise }) {
+  const { id, title, trains, order } = exercise;
   const tone = isContentAvailable(exercise, useUnlocked()) ? 'accent' : undefined;
+  const surface = useSurface(tone);
   return (
-    <View style={[styles.disc, useSurface(tone)]}>
-      <AppText variant="action" tone={tone ?? 'soft'} maxFontSizeMultiplier={1.3}>
-        {exercise.order}
-      </AppText>
-    </View>
+    <ContentRow
+      content={exercise}
+      destination={['OnsetExercise', { id }]}
+      title={title}
+      detail={trains}
+      lastPractised={useLastPractised('exerciseId', id)}
+      testID={`exercise-${order}`}
+      leading={
+        <View style={[styles.disc, surface]}>
+          <AppText variant="action" tone={tone ?? 'soft'} maxFontSizeMultiplier={1.3}>
+            {order}
+          </AppText>
+        </View>
+      }
+    />
   );
 }
 
@@ -24,15 +37,7 @@ export function StageGroup({ stage }: { stage: OnsetStage }) {
     <>
       <GroupLabel>{STAGE_NAMES[stage]}</GroupLabel>
       {EXERCISES.filter((exercise) => exercise.stage === stage).map((exercise) => (
-        <ContentRow
-          key={exercise.id}
-          kind="exercise"
-          item={exercise}
-          title={exercise.title}
-          detail={exercise.trains}
-          leading={<OrderDisc exercise={exercise} />}
-          testID={`exercise-${exercise.order}`}
-        />
+        <ExerciseRow key={exercise.id} exercise={exercise} />
       ))}
     </>
   );
