@@ -1,13 +1,31 @@
-import type { Exercise, OnsetStage, PacedSet, ReadingText, TextTopic } from '@/types/content';
+import type {
+  BundledExercise,
+  BundledSet,
+  BundledText,
+  OnsetStage,
+  QuestionDeck,
+  TextLevel,
+  TextTopic,
+} from '@/types/content';
 
 import exercises from './exercises.json';
+import outlines from './outlines.json';
 import pacedSets from './paced-sets.json';
+import questionDecks from './questions.json';
 import texts from './texts.json';
 
 // JSON imports lose literal types. The content tests hold the files to these shapes.
-export const EXERCISES = exercises as Exercise[];
-export const TEXTS = texts as ReadingText[];
-export const PACED_SETS = pacedSets as [PacedSet, ...PacedSet[]];
+export const EXERCISES = exercises as BundledExercise[];
+export const TEXTS = texts as BundledText[];
+export const PACED_SETS = pacedSets as [BundledSet, ...BundledSet[]];
+export const QUESTION_DECKS = questionDecks as [QuestionDeck, ...QuestionDeck[]];
+export const OUTLINES = outlines;
+
+export const FREE_TALK = {
+  id: 'free-talk',
+  title: 'Free talk',
+  aim: 'Answer a question in your own words, on the beat.',
+};
 
 export const STAGES = [...new Set(EXERCISES.map(({ stage }) => stage))];
 
@@ -27,20 +45,22 @@ export const TOPIC_NAMES: Record<TextTopic, string> = {
   story: 'Stories',
 };
 
-export const findExercise = (id: string | null) => EXERCISES.find((item) => item.id === id);
-export const findText = (id: string | null) => TEXTS.find((item) => item.id === id);
+export const LEVELS: Record<TextLevel, { description: string; suggestedSpm: number }> = {
+  1: { description: 'Short sentences, about 80 words in all.', suggestedSpm: 100 },
+  2: { description: 'Longer sentences, about 150 words in all.', suggestedSpm: 120 },
+  3: { description: 'The longest sentences, about 250 words in all.', suggestedSpm: 140 },
+};
 
-export const levelAndTopic = ({ level, topic }: ReadingText) =>
-  `Level ${level} · ${TOPIC_NAMES[topic]}`;
+/** The id under which a bundled or own text is a paced set. */
+export const toSetId = (textId: string) => `text:${textId}`;
 
-const SUGGESTED_SPM = { 1: 100, 2: 120, 3: 140 };
+export const findBundledExercise = (id: string | null) => EXERCISES.find((item) => item.id === id);
+export const findBundledText = (id: string | null) => TEXTS.find((item) => item.id === id);
 
-export function asPacedSet(text: ReadingText): PacedSet {
-  return {
-    id: `text:${text.id}`,
-    title: text.title,
-    aim: levelAndTopic(text),
-    suggestedSpm: SUGGESTED_SPM[text.level],
-    sentences: text.syllables.map((syllables, index) => ({ id: `${text.id}:${index}`, syllables })),
-  };
+export function findBundledSetTitle(setId: string | undefined): string | undefined {
+  const set = [...PACED_SETS, FREE_TALK].find(({ id }) => id === setId);
+  return (set ?? TEXTS.find(({ id }) => toSetId(id) === setId))?.title;
 }
+
+export const formatLevelAndTopic = ({ level, topic }: BundledText) =>
+  `Level ${level} · ${TOPIC_NAMES[topic]}`;

@@ -21,7 +21,7 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>) {
   const [arrivedUnlocked] = useState(unlocked);
   const { product, reloadProduct } = useProduct();
   const { activeRequest, outcome, sendRequest, clearOutcome } = usePurchaseRequest();
-  const { exercise, text } = route.params ?? {};
+  const next = route.params?.next;
   const price = typeof product === 'string' ? null : product.price;
   const isPriceUnavailable = product === 'unavailable';
   const hasNoMessage = outcome === null || outcome === 'cancelled';
@@ -30,10 +30,10 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>) {
 
   useEffect(() => {
     if (!unlocked) return;
-    if (exercise) navigation.replace('OnsetExercise', { id: exercise });
-    else if (text) navigation.replace('Reader', { id: text });
+    // A link can only supply `next` as a string, which is ignored.
+    if (Array.isArray(next)) navigation.replace(...next);
     else if (!arrivedUnlocked) navigation.goBack();
-  }, [unlocked, arrivedUnlocked, exercise, text, navigation]);
+  }, [unlocked, arrivedUnlocked, next, navigation]);
 
   function handleRetry() {
     clearOutcome();
@@ -77,6 +77,7 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>) {
                 />
                 <PillButton
                   label={price ? `Buy for ${price}` : 'Buy'}
+                  actionId="buy"
                   disabled={!price}
                   busy={activeRequest === 'buy' || product === 'loading'}
                   onPress={() => sendRequest('buy')}

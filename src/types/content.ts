@@ -1,6 +1,13 @@
-export type OnsetStage = 'breath' | 'sigh' | 'vowel' | 'word' | 'phrase' | 'sentence';
+import type { Paragraph, SpokenSentence } from './practiceText';
 
-export interface Exercise {
+export type OnsetStage = 'breath' | 'sigh' | 'vowel' | 'word' | 'phrase' | 'sentence';
+export type TextLevel = 1 | 2 | 3;
+export type TextTopic = 'everyday' | 'phone' | 'work' | 'story';
+
+/** A sentence in the bundled JSON: its spoken syllables, where a trailing space ends a word. */
+export type BundledSyllables = string[];
+
+export interface BundledExercise {
   id: string;
   order: number;
   stage: OnsetStage;
@@ -8,36 +15,67 @@ export interface Exercise {
   title: string;
   /** What the exercise trains, for the list. */
   trains: string;
-  /** How to say the prompts, shown under each. */
   coaching: string;
   prompts: string[];
+  /** Screen-reader labels for the prompts that are not ordinary spellings. */
+  spokenLabels?: Partial<Record<string, string>>;
 }
 
-export type TextLevel = 1 | 2 | 3;
-export type TextTopic = 'everyday' | 'phone' | 'work' | 'story';
-
-export interface ReadingText {
+export interface BundledText {
   id: string;
   level: TextLevel;
   topic: TextTopic;
   title: string;
-  /** Paragraphs are parted by a blank line. */
+  /** Sets the scene of a one-sided conversation. It is not read aloud. */
+  scene?: string;
+  /** Paragraphs are separated by a blank line. */
   body: string;
-  /** One list a sentence, in the form of `PacedSentence.syllables`. */
-  syllables: string[][];
+  syllables: BundledSyllables[];
   free: boolean;
 }
 
-interface PacedSentence {
-  id: string;
-  /** Spoken syllables. A trailing space ends a word, so joining them gives the sentence. */
-  syllables: string[];
-}
-
-export interface PacedSet {
+export interface BundledSet {
   id: string;
   title: string;
   aim: string;
   suggestedSpm: number;
-  sentences: PacedSentence[];
+  sentences: { id: string; syllables: BundledSyllables }[];
+}
+
+export interface QuestionDeck {
+  id: string;
+  title: string;
+  questions: string[];
+}
+
+/** What a tool practises, whether it is bundled or one of the user's own texts. */
+export interface Content {
+  id: string;
+  title: string;
+  free: boolean;
+  /** Set if the content comes from an own text. */
+  ownTextId?: string;
+}
+
+export interface ReaderContent extends Content {
+  caption: string;
+  scene?: string;
+  paragraphs: Paragraph[];
+}
+
+export interface PacedContent extends Content {
+  /** Null for Free talk, which has no fixed text. */
+  sentences: SpokenSentence[] | null;
+}
+
+export interface OnsetPrompt {
+  text: string;
+  spokenLabel: string;
+  coaching: string;
+}
+
+export interface OnsetContent extends Content {
+  caption: string;
+  stage: OnsetStage;
+  prompts: OnsetPrompt[];
 }

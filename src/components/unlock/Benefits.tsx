@@ -15,6 +15,11 @@ const BENEFITS = [
     title: `All ${TEXTS.length} texts`,
     detail: 'Everyday talk, calls, work and stories',
   },
+  {
+    tool: 'paced',
+    title: 'Your own texts in every tool',
+    detail: 'Adds Read aloud and Easy onset',
+  },
   { tool: 'daf', title: 'DAF while reading', detail: 'Needs wired or USB headphones' },
 ] as const;
 

@@ -1,27 +1,37 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
 import { Missing } from '@/components/app/Missing';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { useUnlocked } from '@/hooks/useStores';
+import { useContent, useUnlocked } from '@/hooks/useStores';
 import { isContentAvailable } from '@/lib/access';
+import type { Content } from '@/types/content';
+import type { ToolDestination } from '@/types/navigation';
 
 interface Props<Item> {
   kind: 'exercise' | 'text';
   item: Item | undefined;
+  /** The current screen, which reopens after a purchase. */
+  destination: ToolDestination;
   children(item: Item): ReactNode;
 }
 
-/** Shows an item only if it exists and is open, however its screen was reached. */
-export function ContentGate<Item extends { id: string; free: boolean }>(props: Props<Item>) {
-  const { kind, item, children } = props;
+/** Shows `item` only if it exists and is available, however its screen was reached. */
+export function ContentGate<Item extends Content>({
+  kind,
+  item,
+  destination,
+  children,
+}: Props<Item>) {
   const navigation = useRootNavigation();
-  const unlocked = useUnlocked();
-  const lockedId = item && !isContentAvailable(item, unlocked) ? item.id : null;
+  const isUnlocked = useUnlocked();
+  const isLoaded = useContent((content) => content.isLoaded);
+  const isLocked = item !== undefined && !isContentAvailable(item, isUnlocked);
 
+  const openUnlock = useEffectEvent(() => navigation.replace('Unlock', { next: destination }));
   useEffect(() => {
-    if (lockedId) navigation.replace('Unlock', { [kind]: lockedId });
-  }, [navigation, kind, lockedId]);
+    if (isLocked) openUnlock();
+  }, [isLocked]);
 
-  if (!item) return <Missing what={kind} />;
-  return lockedId ? null : children(item);
+  if (!item) return isLoaded ? <Missing what={kind} /> : null;
+  return isLocked ? null : children(item);
 }

@@ -1,32 +1,46 @@
 import type { ComponentProps } from 'react';
 
-import { Icon, ListRow } from '@/components/ui';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { AppText, Icon, ListRow } from '@/components/ui';
+import { useOpenContent } from '@/hooks/practice/useOpenContent';
 import { useUnlocked } from '@/hooks/useStores';
 import { isContentAvailable } from '@/lib/access';
-
-const SCREENS = { exercise: 'OnsetExercise', text: 'Reader' } as const;
+import { capitalize, joinDetails } from '@/lib/format';
+import type { ToolDestination } from '@/types/navigation';
 
 interface Props extends ComponentProps<typeof ListRow> {
-  kind: keyof typeof SCREENS;
-  item: { id: string; free: boolean };
+  content: { free: boolean };
+  destination: ToolDestination;
   spokenDetail?: string;
+  lastPractised?: string;
 }
 
-/** A row that opens its item, or Unlock where the item is locked. */
-export function ContentRow({ kind, item, spokenDetail, ...row }: Props) {
-  const navigation = useRootNavigation();
-  const open = isContentAvailable(item, useUnlocked());
+/** A row that opens its destination, or Unlock if its content is locked. */
+export function ContentRow({
+  content,
+  destination,
+  spokenDetail,
+  lastPractised,
+  children,
+  ...row
+}: Props) {
+  const openContent = useOpenContent();
+  const isAvailable = isContentAvailable(content, useUnlocked());
+  const details = joinDetails([spokenDetail ?? row.detail, lastPractised]);
   return (
     <ListRow
       {...row}
-      aria-label={`${row.title}${open ? '' : ', locked'}. ${spokenDetail ?? row.detail}`}
-      trailing={<Icon name={open ? 'chevron-forward' : 'lock-closed'} tone="faint" size={18} />}
-      onPress={() =>
-        open
-          ? navigation.navigate(SCREENS[kind], { id: item.id })
-          : navigation.navigate('Unlock', { [kind]: item.id })
+      aria-label={`${row.title}${isAvailable ? '' : ', locked'}. ${details}`}
+      trailing={
+        <Icon name={isAvailable ? 'chevron-forward' : 'lock-closed'} tone="faint" size={18} />
       }
-    />
+      onPress={() => openContent(content, destination)}
+    >
+      {children}
+      {lastPractised && (
+        <AppText variant="small" tone="faint">
+          {capitalize(lastPractised)}
+        </AppText>
+      )}
+    </ListRow>
   );
 }
