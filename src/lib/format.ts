@@ -35,3 +35,22 @@ export function formatVerdict(outcome: OnsetOutcome): string {
   if (!('riseMs' in outcome)) return 'Speak a little louder';
   return `${outcome.verdict === 'gentle' ? 'Gentle' : 'Too sudden'} · ${outcome.riseMs} ms`;
 }
+
+export function formatVerdictCounts(gentleCount: number, suddenCount: number): string {
+  return `${gentleCount} gentle, ${suddenCount} too sudden`;
+}
+
+/** "45 sec", "20 min" or "12 h 20 min". */
+export function formatTotalDuration(seconds: number): string {
+  const hours = Math.floor(seconds / 3600);
+  const minutes = Math.floor(seconds / 60) % 60;
+  if (hours === 0) return formatRoundedDuration(seconds);
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+export const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Joins the non-empty parts with a middle dot. */
+export function joinDetails(parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

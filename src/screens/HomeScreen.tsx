@@ -2,22 +2,30 @@ import { StyleSheet, View } from 'react-native';
 
 import { StorageWarnings } from '@/components/app/StorageWarnings';
 import { RouteBadge } from '@/components/audio/RouteBadge';
+import { ContinueRow } from '@/components/home/ContinueRow';
 import { ToolCards } from '@/components/home/ToolCards';
 import { SummaryStats } from '@/components/log/SummaryStats';
 import { WeekChart } from '@/components/log/WeekChart';
-import { ScreenContainer, LargeTitle, Row, ScrollPage, AppText } from '@/components/ui';
+import { ScreenContainer, LargeTitle, Row, ScrollPage, TextButton, AppText } from '@/components/ui';
 import { NOT_MEDICAL } from '@/content/guides';
+import { useWeek } from '@/hooks/log/useWeek';
 import { useFrame } from '@/hooks/useFrame';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { GAP } from '@/theme';
 
+function CurrentWeekChart() {
+  return <WeekChart days={useWeek(0).days} />;
+}
+
 export function HomeScreen() {
-  const { isTablet, isLandscape, isCompact, gutter } = useFrame();
-  const gap = isCompact ? GAP.medium : gutter;
+  const navigation = useRootNavigation();
+  const { isTablet, isLandscape, gutter } = useFrame();
+  const gap = isTablet ? gutter : GAP.large;
 
   return (
     <ScreenContainer bottomless>
       <ScrollPage>
-        <View style={[styles.page, { rowGap: gap }, isLandscape && styles.sideBySide]}>
+        <View style={[styles.page, isLandscape && styles.sideBySide]}>
           <View style={[{ gap }, isLandscape && styles.overview]}>
             <Row spread style={styles.heading}>
               <LargeTitle title="Andante" subtitle="At your own pace." />
@@ -28,17 +36,23 @@ export function HomeScreen() {
               <SummaryStats />
               {isTablet && (
                 <View style={!isLandscape && styles.beside}>
-                  <WeekChart />
+                  <CurrentWeekChart />
                 </View>
               )}
             </View>
+            <ContinueRow />
           </View>
           <View style={[styles.tools, isLandscape && styles.beside]}>
-            {!isCompact && (
+            <Row spread>
               <AppText variant="caps" tone="soft" role="heading" aria-level={2}>
                 Practise
               </AppText>
-            )}
+              <TextButton
+                label="My texts"
+                icon="chevron-forward"
+                onPress={() => navigation.navigate('OwnTextList')}
+              />
+            </Row>
             <ToolCards />
             <AppText variant="small" tone="faint" centred style={styles.note}>
               {NOT_MEDICAL}
@@ -51,12 +65,12 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1 },
+  page: { flexGrow: 1, rowGap: GAP.small },
   sideBySide: { flexDirection: 'row', columnGap: GAP.wide + GAP.large },
   overview: { width: '34%' },
   beside: { flex: 1 },
   heading: { alignItems: 'flex-start', flexWrap: 'wrap' },
   figuresBesideChart: { flexDirection: 'row', alignItems: 'flex-end', columnGap: 3 * GAP.wide },
-  tools: { flexGrow: 1, gap: GAP.medium },
-  note: { paddingVertical: GAP.small },
+  tools: { flexGrow: 1 },
+  note: { paddingTop: GAP.large },
 });

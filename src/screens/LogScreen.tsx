@@ -5,26 +5,50 @@ import { StorageWarnings } from '@/components/app/StorageWarnings';
 import { ClearLogDialog } from '@/components/log/ClearLogDialog';
 import { EntryList } from '@/components/log/EntryList';
 import { SummaryStats } from '@/components/log/SummaryStats';
-import { WeekChart } from '@/components/log/WeekChart';
-import { ScreenContainer, LargeTitle, Row, TextButton, usePagePadding } from '@/components/ui';
+import { WeekBrowser } from '@/components/log/WeekBrowser';
+import {
+  AppText,
+  LargeTitle,
+  Row,
+  ScreenContainer,
+  TextButton,
+  usePagePadding,
+} from '@/components/ui';
 import { useFrame } from '@/hooks/useFrame';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useLog } from '@/hooks/useStores';
+import { formatCount } from '@/lib/format';
 import { GAP } from '@/theme';
 
 export function LogScreen() {
+  const navigation = useRootNavigation();
   const { isWide } = useFrame();
   const padding = usePagePadding();
-  const hasLog = useLog(({ sessions, readTrouble }) => sessions.length > 0 || readTrouble !== null);
-  const [clearing, setClearing] = useState(false);
+  const sessionCount = useLog(({ sessions }) => sessions.length);
+  const hasReadError = useLog(({ readError }) => readError !== null);
+  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
+
   const overview = (
     <View style={styles.overview}>
       <Row spread>
         <LargeTitle title="Log" />
-        {hasLog && <TextButton label="Clear all" onPress={() => setClearing(true)} />}
+        <TextButton
+          label="Summary"
+          icon="chevron-forward"
+          onPress={() => navigation.navigate('Summary')}
+        />
       </Row>
       <StorageWarnings />
       <SummaryStats />
-      <WeekChart />
+      <WeekBrowser />
+      {(sessionCount > 0 || hasReadError) && (
+        <Row spread style={styles.listActions}>
+          <AppText variant="small" tone="faint">
+            {hasReadError ? ' ' : formatCount(sessionCount, 'session')}
+          </AppText>
+          <TextButton label="Clear all" tone="faint" onPress={() => setIsConfirmingClear(true)} />
+        </Row>
+      )}
     </View>
   );
 
@@ -32,7 +56,7 @@ export function LogScreen() {
     <ScreenContainer bottomless>
       <View style={styles.panes}>
         {isWide && (
-          <ScrollView style={styles.pane} contentContainerStyle={padding} tabIndex={0}>
+          <ScrollView style={styles.pane} contentContainerStyle={padding}>
             {overview}
           </ScrollView>
         )}
@@ -40,7 +64,7 @@ export function LogScreen() {
           <EntryList header={isWide ? undefined : overview} />
         </View>
       </View>
-      {clearing && <ClearLogDialog onClose={() => setClearing(false)} />}
+      {isConfirmingClear && <ClearLogDialog onClose={() => setIsConfirmingClear(false)} />}
     </ScreenContainer>
   );
 }
@@ -48,5 +72,6 @@ export function LogScreen() {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
-  overview: { gap: GAP.large },
+  overview: { gap: GAP.medium },
+  listActions: { marginTop: -GAP.medium, flexWrap: 'wrap', rowGap: 0 },
 });

@@ -10,6 +10,7 @@ import {
   openTab,
   practise,
   press,
+  pressAfterGuard,
   tap,
   advanceTime,
 } from '../support/app';
@@ -34,7 +35,7 @@ test('acceptance 2: the delay stays between 25 and 250 ms', async () => {
 
 test('acceptance 3: Bluetooth warns and disables Start', async () => {
   await launch('', { route: 'bluetooth' });
-  await press(/^DAF/);
+  await press(/^DAF\./);
   expect(screen.getByText('Bluetooth adds its own delay')).toBeOnTheScreen();
   expect(button('Start')).toBeDisabled();
 });
@@ -45,7 +46,7 @@ test('acceptance 4: unplugging stops, saves and warns', async () => {
   await advanceTime(30000);
   await app.set({ route: 'speaker' });
   expect(app.phone().engineOpen).toBe(false);
-  expect(screen.getByText('The speaker would feed back')).toBeOnTheScreen();
+  expect(screen.getByText('The speaker would make a loud squeal')).toBeOnTheScreen();
   await press('Back');
   await openTab('Log');
   expect(screen.getByTestId('log-entry')).toHaveAccessibleName('DAF, 30 sec, 15:00 · 75 ms');
@@ -55,7 +56,8 @@ test('acceptance 5: a saved calibration removes the hint', async () => {
   await launch('daf');
   await press('Calibrate for accuracy');
   await measure();
-  await press('Continue', ...Array(5).fill('Increase offset'), 'Save');
+  await press('Continue', ...Array(5).fill('Increase offset'));
+  await pressAfterGuard('Save');
   expect(mockStorage.data('calibration').wired).toMatchObject({
     routeType: 'wired',
     measuredLatencyMs: 18,
@@ -146,7 +148,7 @@ test('acceptance 9: Restore after a reinstall opens every exercise and text', as
 test('acceptance 10: the streak runs on from yesterday, and the widget follows', async () => {
   const app = await launch('', { log: [sessionOn('2027-03-09'), sessionOn('2027-03-08')] });
   expect(screen.getByTestId('streak-value')).toHaveTextContent('2');
-  await press(/^DAF/);
+  await press(/^DAF\./);
   await practise(12000);
   await press('Back');
   expect(screen.getByTestId('streak-value')).toHaveTextContent('3');
@@ -165,7 +167,7 @@ test('acceptance 12: a DAF session stores its log entry and nothing else', async
   await practise(12000);
   expect([...mockStorage.values.keys()]).toEqual(['log/2027-03']);
   expect(JSON.parse(mockStorage.values.get('log/2027-03'))).toEqual({
-    version: 1,
+    version: 2,
     data: [
       {
         id: expect.stringMatching(/^[0-9a-f-]{36}$/),
@@ -181,6 +183,7 @@ test('acceptance 12: a DAF session stores its log entry and nothing else', async
         gentleCount: null,
         suddenCount: null,
         localDate: '2027-03-10',
+        utcOffsetMinutes: expect.any(Number),
       },
     ],
   });

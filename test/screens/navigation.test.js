@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import * as wording from '@/lib/format';
+import * as format from '@/lib/format';
 
 import { launch, openTab, press, tap, advanceTime } from '../support/app';
 import { mockStorage } from '../support/mockStorage';
@@ -9,7 +9,7 @@ const expectAt = (name) => expect(screen.getByRole('heading', { name })).toBeOnT
 
 test('every screen can be reached from Home and left again', async () => {
   await launch();
-  await press(/^DAF/, 'Calibrate for accuracy');
+  await press(/^DAF\./, 'Calibrate for accuracy');
   expectAt('Calibration');
   await press('Back', 'Back', /^Paced speech/, 'About Paced speech');
   expectAt('If you block');
@@ -46,7 +46,7 @@ test('an unexpected error stops the sound, saves the session and offers a way ba
   await press('Start');
   await advanceTime(12000);
   console.error.mockImplementationOnce(() => {});
-  const broken = jest.spyOn(wording, 'clockFace').mockImplementation(() => {
+  const broken = jest.spyOn(format, 'formatTimer').mockImplementation(() => {
     throw new Error('Broken');
   });
   await advanceTime(500);

@@ -5,27 +5,32 @@ import { Glow, IconDisc, Row, AppPressable, useSurface, AppText } from '@/compon
 import { useFontScale } from '@/hooks/useFontScale';
 import { useFrame } from '@/hooks/useFrame';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import type { Tool } from '@/lib/records';
+import { useAudioRoute } from '@/hooks/useStores';
+import { isHeadphones } from '@/lib/route';
+import type { Tool } from '@/lib/schemas';
 import { CORNER, GAP, useTone } from '@/theme';
 
 import { ToolIllustration } from './ToolIllustration';
 
 const SCREENS = { daf: 'Daf', paced: 'Paced', onset: 'OnsetList', read: 'ReadList' } as const;
-const CORNER_LIGHT = { cx: 0, cy: 0, rx: 130, ry: 130 };
+const GLOW_SHAPE = { cx: 0, cy: 0, rx: 130, ry: 130 };
 
 function ToolCard({ tool }: { tool: Tool }) {
   const navigation = useRootNavigation();
   const { isTablet, isCompact } = useFrame();
-  const { name, icon, gist } = TOOLS[tool];
+  const { name, icon } = TOOLS[tool];
+  const hasHeadphones = isHeadphones(useAudioRoute().output);
+  const description =
+    tool === 'daf' && !hasHeadphones ? 'Needs wired headphones' : TOOLS[tool].description;
   const scale = isTablet ? 1.3 : isCompact ? 0.85 : 1;
 
   return (
     <AppPressable
-      aria-label={`${name}. ${gist}`}
+      aria-label={`${name}. ${description}`}
       onPress={() => navigation.navigate(SCREENS[tool])}
       style={[styles.card, useSurface(), { padding: GAP.large * scale * scale }]}
     >
-      <Glow colour={useTone(tool)} strength={0.2} shape={CORNER_LIGHT} />
+      <Glow colour={useTone(tool)} strength={0.2} shape={GLOW_SHAPE} />
       <Row spread gap={GAP.tight}>
         <IconDisc name={icon} tone={tool} size={48 * scale} />
         <ToolIllustration tool={tool} width={62 * scale * scale} />
@@ -35,7 +40,7 @@ function ToolCard({ tool }: { tool: Tool }) {
           {name}
         </AppText>
         <AppText variant={isTablet ? 'body' : 'small'} tone="soft">
-          {gist}
+          {description}
         </AppText>
       </View>
     </AppPressable>
@@ -44,7 +49,7 @@ function ToolCard({ tool }: { tool: Tool }) {
 
 export function ToolCards() {
   // Large text needs the whole width for a word.
-  const pair = [styles.cards, useFontScale() < 1.4 && styles.abreast];
+  const pair = [styles.cards, useFontScale() < 1.4 && styles.row];
   return (
     <View style={styles.cards}>
       <View style={pair}>
@@ -61,7 +66,7 @@ export function ToolCards() {
 
 const styles = StyleSheet.create({
   cards: { flexGrow: 1, gap: GAP.medium },
-  abreast: { flexDirection: 'row' },
+  row: { flexDirection: 'row' },
   card: {
     flexGrow: 1,
     flexShrink: 1,

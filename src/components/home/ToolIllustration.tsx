@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import type { Tool } from '@/lib/records';
+import type { Tool } from '@/lib/schemas';
 import { useTone } from '@/theme';
 
 const DRAWINGS: Record<Tool, ReactElement> = {

@@ -1,39 +1,47 @@
 import { TOOLS } from '@/components/practice/tools';
-import { IconDisc, ListRow, AppText } from '@/components/ui';
+import { AppText, IconDisc, ListRow } from '@/components/ui';
+import { useDeleteSession } from '@/hooks/log/useDeleteSession';
+import { useSessionDetails } from '@/hooks/log/useSessionDetails';
 import { useStores } from '@/hooks/useStores';
-import { formatSessionDetails } from '@/lib/log/describe';
-import type { Session } from '@/lib/records';
-import { formatRoundedDuration } from '@/lib/format';
+import { formatRoundedDuration, joinDetails } from '@/lib/format';
+import { RATING_NAMES } from '@/lib/log/formatSession';
+import type { Session } from '@/lib/schemas';
 
 import { SwipeToDelete } from './SwipeToDelete';
 
-interface Props {
-  session: Session;
-  onOpen(session: Session): void;
-}
-
-export function LogEntry({ session, onOpen }: Props) {
-  const { log } = useStores();
+export function LogEntry({ session }: { session: Session }) {
+  const { selectedSession } = useStores();
+  const deleteSession = useDeleteSession();
   const { name, icon } = TOOLS[session.tool];
-  const facts = formatSessionDetails(session);
-  const length = formatRoundedDuration(session.durationSec);
-  const deleteSession = () => log.remove(session);
+  const details = useSessionDetails(session);
+  const duration = formatRoundedDuration(session.durationSec);
+  const annotation = joinDetails([session.rating && RATING_NAMES[session.rating], session.note]);
 
   return (
-    <SwipeToDelete onDelete={deleteSession}>
+    <SwipeToDelete onDelete={() => deleteSession(session)}>
       <ListRow
         testID="log-entry"
         title={name}
-        detail={facts}
-        aria-label={`${name}, ${length}, ${facts}`}
+        detail={details}
+        aria-label={joinDetails([`${name}, ${duration}, ${details}`, annotation])}
         leading={<IconDisc name={icon} tone={session.tool} />}
-        trailing={<AppText variant="action">{length}</AppText>}
-        onPress={() => onOpen(session)}
+        trailing={
+          <AppText variant="action" maxFontSizeMultiplier={1.3}>
+            {duration}
+          </AppText>
+        }
+        onPress={() => selectedSession.setState({ id: session.id })}
         accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
         onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === 'delete' && deleteSession()
+          nativeEvent.actionName === 'delete' && deleteSession(session)
         }
-      />
+      >
+        {annotation !== '' && (
+          <AppText variant="small" numberOfLines={2}>
+            {annotation}
+          </AppText>
+        )}
+      </ListRow>
     </SwipeToDelete>
   );
 }

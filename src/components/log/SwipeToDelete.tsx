@@ -11,7 +11,7 @@ const ACTIVATION_THRESHOLD_DP = 12;
 const DELETE_THRESHOLD_DP = 110;
 
 interface Props {
-  onDelete(): Promise<void>;
+  onDelete(): Promise<unknown>;
   children: ReactNode;
 }
 

@@ -1,85 +1,60 @@
-import { format } from 'date-fns/format';
-import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { AppText } from '@/components/ui';
 import { useFrame } from '@/hooks/useFrame';
 import { useLog } from '@/hooks/useStores';
-import { noonOf } from '@/lib/log/days';
-import type { DayTotal } from '@/lib/log/summary';
-import { formatCount } from '@/lib/format';
-import { GAP, usePalette } from '@/theme';
+import { formatLocalDate } from '@/lib/log/days';
+import type { PeriodTotal } from '@/lib/log/periods';
 
-const SLIVER = 6;
-const BASELINE = 2;
-const LABELS_HEIGHT = 46;
-/** The scale never drops below this, so that one minute does not fill the chart. */
-const LEAST_TOP_MINUTES = 10;
+import { formatBarLabel, getBarHeights, StackedBars } from './StackedBars';
 
-function DayBar({ day, height, isToday }: { day: DayTotal; height: number; isToday: boolean }) {
-  const id = useId();
-  const { daf, paced } = usePalette();
-  const frameWidth = useFrame().width;
-  const noon = noonOf(day.localDate);
-  const spoken =
-    day.practised && day.minutes === 0 ? 'under a minute' : formatCount(day.minutes, 'minute');
-  const label = { as: isToday ? 'smallStrong' : 'small', tone: isToday ? 'text' : 'soft' } as const;
+const LABEL_HEIGHT = 26;
 
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${format(noon, 'EEEE')}: ${spoken}`}
-      style={styles.day}
-    >
-      <AppText {...label} maxFontSizeMultiplier={1.2}>
-        {day.minutes}
-      </AppText>
-      {/* Native SVG caches a percentage-width Rect across resizes, so the key remounts it. */}
-      <Svg key={frameWidth} width="76%" height={height}>
-        <Defs>
-          <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset={0} stopColor={daf} />
-            <Stop offset={1} stopColor={isToday ? paced : daf} />
-          </LinearGradient>
-        </Defs>
-        <Rect
-          width="100%"
-          height={height}
-          rx={Math.min(10, height / 2)}
-          fill={`url(#${id})`}
-          opacity={day.practised ? (isToday ? 1 : 0.4) : 0.2}
-        />
-      </Svg>
-      <AppText {...label} maxFontSizeMultiplier={1.2}>
-        {format(noon, 'EEE')}
-      </AppText>
-    </View>
-  );
-}
-
-export function WeekChart() {
-  const week = useLog((log) => log.summary?.week) ?? [];
+/** Seven labelled bars. It stays blank until the whole log has been read. */
+export function WeekChart({ days }: { days: PeriodTotal[] }) {
   const { isTablet, isCompact } = useFrame();
-  const tallest = isTablet ? 180 : isCompact ? 64 : 104;
-  const top = Math.max(LEAST_TOP_MINUTES, ...week.map(({ minutes }) => minutes));
+  const today = useLog((log) => log.today);
+  const isLoaded = useLog((log) => log.isLoaded);
+  const height = isTablet ? 180 : isCompact ? 64 : 96;
+  const barHeights = getBarHeights(days, height);
+  if (!isLoaded) return <View style={{ height: height + 2 * LABEL_HEIGHT }} />;
 
   return (
-    <View style={[styles.chart, { minHeight: tallest + LABELS_HEIGHT }]}>
-      {week.map((day) => (
-        <DayBar
-          key={day.localDate}
-          day={day}
-          isToday={day === week.at(-1)}
-          height={day.practised ? Math.max(SLIVER, (tallest * day.minutes) / top) : BASELINE}
-        />
-      ))}
+    <View style={styles.chart}>
+      <StackedBars periods={days} height={height} />
+      <View style={styles.labels}>
+        {days.map((day, index) => {
+          const isToday = day.lastDate === today;
+          const labelProps = {
+            variant: isToday ? 'smallStrong' : 'small',
+            tone: isToday ? 'text' : 'soft',
+            maxFontSizeMultiplier: 1.2,
+          } as const;
+          return (
+            <View
+              key={index}
+              accessible
+              role="img"
+              aria-label={`${formatLocalDate(day.lastDate, 'EEEE')}: ${formatBarLabel(day)}`}
+              style={[styles.day, { gap: barHeights[index] }]}
+            >
+              <View style={styles.label}>
+                <AppText {...labelProps}>{Math.floor(day.totalSec / 60)}</AppText>
+              </View>
+              <View style={styles.label}>
+                <AppText {...labelProps}>{formatLocalDate(day.lastDate, 'EEE')}</AppText>
+              </View>
+            </View>
+          );
+        })}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', alignItems: 'flex-end', marginHorizontal: -GAP.tight },
-  day: { flex: 1, alignItems: 'center', gap: GAP.tight },
+  chart: { paddingVertical: LABEL_HEIGHT },
+  labels: { position: 'absolute', inset: 0, flexDirection: 'row' },
+  day: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  label: { height: LABEL_HEIGHT, justifyContent: 'center' },
 });

@@ -1,27 +1,35 @@
-import type { Session } from '../records';
+import type { Session, SessionAnnotation } from '../schemas';
 
 /** By day first, so that travel between time zones never splits a day in two. */
-export function newestFirst(a: Session, b: Session): number {
+export function compareNewestFirst(a: Session, b: Session): number {
   if (a.localDate !== b.localDate) return a.localDate < b.localDate ? 1 : -1;
   return Number(a.startedAt < b.startedAt) - Number(a.startedAt > b.startedAt);
 }
 
-export function withoutSession(sessions: Session[], { id }: Session): Session[] {
-  return sessions.filter((session) => session.id !== id);
+/** Returns `sessions` itself if it lacks `id`. */
+export function deleteSession(sessions: Session[], id: string): Session[] {
+  const remaining = sessions.filter((session) => session.id !== id);
+  return remaining.length === sessions.length ? sessions : remaining;
 }
 
-/** Adds a session once, to a list that is newest first. Its draft never replaces its final form. */
-export function withSession(sessions: Session[], added: Session): Session[] {
-  const held = sessions.find(({ id }) => id === added.id);
-  if (held && held.durationSec >= added.durationSec) return sessions;
-  const result = withoutSession(sessions, added);
-  const firstOlder = result.findIndex((session) => newestFirst(added, session) <= 0);
-  result.splice(firstOlder < 0 ? result.length : firstOlder, 0, added);
+/** Returns `sessions` itself if it lacks `id`. */
+export function annotateSession(sessions: Session[], id: string, annotation: SessionAnnotation) {
+  if (!sessions.some((session) => session.id === id)) return sessions;
+  return sessions.map((session) => (session.id === id ? { ...session, ...annotation } : session));
+}
+
+/** Inserts into a newest-first list. A draft never replaces the saved session with its id. */
+export function insertSession(sessions: Session[], inserted: Session): Session[] {
+  const existing = sessions.find(({ id }) => id === inserted.id);
+  if (existing && existing.durationSec >= inserted.durationSec) return sessions;
+  const result = sessions.filter((session) => session !== existing);
+  const olderIndex = result.findIndex((session) => compareNewestFirst(inserted, session) <= 0);
+  result.splice(olderIndex < 0 ? result.length : olderIndex, 0, inserted);
   return result;
 }
 
-/** The sessions, with each day's date ahead of its first one. */
-export function underDayHeadings(sessions: Session[]): (Session | string)[] {
+/** The sessions, with each day's date before its first one. */
+export function insertDayHeadings(sessions: Session[]): (Session | string)[] {
   const rows: (Session | string)[] = [];
   sessions.forEach((session, index) => {
     if (session.localDate !== sessions[index - 1]?.localDate) rows.push(session.localDate);
