@@ -3,7 +3,7 @@ import { dictionary } from 'cmu-pronouncing-dictionary';
 const VARIANT_SUFFIXES = ['', '(1)', '(2)', '(3)', '(4)'];
 
 /** Returns `text` in lower case, without leading or trailing non-letters. */
-export const normalizeWord = (text) => text.toLowerCase().replace(/^[^a-z]+|[^a-z]+$/g, '');
+const normalizeWord = (text) => text.toLowerCase().replace(/^[^a-z]+|[^a-z]+$/g, '');
 
 export const getWords = (text) => text.split(' ').map(normalizeWord);
 

@@ -35,7 +35,7 @@ export const getSentenceStart = (sentenceIndex: number): TextCursor => ({
 
 export const INITIAL_STEP: PacerStep = createStep(getSentenceStart(0), 'pending');
 
-export const waitsForReady = (rules: PacerRules) =>
+const waitsForReady = (rules: PacerRules) =>
   rules.sentenceMode === 'wait' || rules.isScreenReaderOn;
 
 /** The step that follows Ready. */

@@ -7,7 +7,7 @@ import type { TextCursor } from './pacerSteps';
 const MAX_BLOCK_WORD_COUNT = 100;
 
 /** A sentence, or a part of a very long one. */
-export interface SentenceSegment {
+interface SentenceSegment {
   sentenceIndex: number;
   words: PacerWord[];
 }

@@ -15,7 +15,7 @@ const SUPPRESSION_MARGIN_MS = 300;
 /** The meter level, from 0 to 1, at which the live line replaces the last attempt's curve. */
 const AUDIBLE_LEVEL = 0.08;
 
-export type VerdictCounts = Record<JudgedAttempt['verdict'], number>;
+type VerdictCounts = Record<JudgedAttempt['verdict'], number>;
 
 const ZERO_COUNTS: VerdictCounts = { gentle: 0, sudden: 0 };
 
