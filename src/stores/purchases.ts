@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 
+import type { Entitlement } from '@/lib/schemas';
 import { UNLOCK_PRODUCT_ID } from '@/services/BillingService';
 import {
   BILLING_TIMEOUT_MS,
@@ -8,17 +9,14 @@ import {
 } from '@/services/billingTimeout';
 import type { Services } from '@/services/Services';
 
-export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'unavailable' | 'not-found';
+import type { RecordStore } from './recordStore';
 
-interface EntitlementStore {
-  getState(): { value: { unlocked: boolean } };
-  change(fields: { unlocked: true; productId: string; verifiedAt: string }): Promise<unknown>;
-}
+export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'unavailable' | 'not-found';
 
 /** Grants the entitlement from billing results, including one that arrives after its timeout. */
 export function createPurchases(
   { billing, installMarker, appLifecycle }: Services,
-  entitlement: EntitlementStore,
+  entitlement: RecordStore<Entitlement>,
 ) {
   const store = createStore(() => ({ isAwaitingApproval: false, hasUnlockedSinceLaunch: false }));
 
