@@ -1,13 +1,13 @@
-import type { AppLifecycle, LifecycleState } from './device';
+import { startActiveTimeout } from './activeTimeout';
+import type { AppLifecycle } from './device';
 
 export const BILLING_TIMEOUT_MS = 10000;
 /** The store may still be verifying the payment when its sheet closes. */
 export const TIMEOUT_AFTER_SHEET_MS = 60000;
 
 /**
- * Resolves `unavailable` if `call` takes longer than `BILLING_TIMEOUT_MS`. The timer stops when the
- * app leaves the `active` state, as it does under the store's sheet, and restarts with
- * `resumedTimeoutMs` when the app is active again.
+ * Resolves `unavailable` if `call` takes longer than `BILLING_TIMEOUT_MS`, or longer than
+ * `resumedTimeoutMs` after the store's sheet has closed.
  */
 export function withBillingTimeout<Result>(
   call: Promise<Result>,
@@ -15,21 +15,12 @@ export function withBillingTimeout<Result>(
   resumedTimeoutMs: number,
 ) {
   return new Promise<Result | 'unavailable'>((resolve) => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-
-    function settleCall(result: Result | 'unavailable') {
-      clearTimeout(timer);
-      unsubscribe();
-      resolve(result);
-    }
-
-    function resetTimer(state: LifecycleState, timeoutMs: number) {
-      clearTimeout(timer);
-      if (state === 'active') timer = setTimeout(() => settleCall('unavailable'), timeoutMs);
-    }
-
-    const unsubscribe = appLifecycle.onChange((state) => resetTimer(state, resumedTimeoutMs));
-    resetTimer(appLifecycle.current(), BILLING_TIMEOUT_MS);
-    void call.then(settleCall);
+    const cancelTimeout = startActiveTimeout(
+      appLifecycle,
+      () => resolve('unavailable'),
+      BILLING_TIMEOUT_MS,
+      resumedTimeoutMs,
+    );
+    void call.then(resolve).finally(cancelTimeout);
   });
 }

@@ -156,6 +156,23 @@ test('a toast on Home is clear of the title', async ({ page }) => {
   expect((await page.getByRole('status').boundingBox()).y).toBeGreaterThan(title.y + title.height);
 });
 
+test('the answer to Restore is clear of the tab bar at 375 x 667', async ({ page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await visit(page, '/settings');
+  await press(page, 'Restore');
+  const tabBar = await page.getByRole('tablist').boundingBox();
+  const getAnswerBottom = () =>
+    page.getByRole('alert').evaluate((alert) => alert.getBoundingClientRect().bottom);
+  await expect.poll(getAnswerBottom).toBeLessThan(tabBar.y);
+});
+
+test('the answer to Buy is in view in landscape', async ({ page }) => {
+  await page.setViewportSize({ width: 667, height: 375 });
+  await visit(page, '/unlock?store=pending');
+  await press(page, 'Buy for £9.99');
+  await expect(page.getByText('Waiting for approval')).toBeInViewport({ ratio: 1 });
+});
+
 test('the panel drives the stand-ins, and a reinstall keeps only the store account', async ({
   page,
 }) => {

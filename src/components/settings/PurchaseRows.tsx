@@ -10,7 +10,7 @@ import { GAP } from '@/theme';
 
 import { LinkRow } from './LinkRow';
 
-const CONTENTS = 'Every exercise, every text and DAF while reading';
+const CONTENTS = 'Every exercise and text, your own texts in every tool, and DAF while reading';
 
 interface Props {
   scrollIntoView(target: View): void;

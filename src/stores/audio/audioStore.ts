@@ -84,9 +84,8 @@ export function createAudioStore(
     if (!isVolumeSafe || stream !== activeStream) return closeStream(stream, null);
 
     stream.status = 'opening';
-    const cancelTimeout = startActiveTimeout(appLifecycle, OPEN_TIMEOUT_MS, () =>
-      closeStream(stream, 'failed'),
-    );
+    const handleTimeout = () => closeStream(stream, 'failed');
+    const cancelTimeout = startActiveTimeout(appLifecycle, handleTimeout, OPEN_TIMEOUT_MS);
     const mode = ENGINE_MODES[purpose];
     const result = await engine.open({ mode, useBuiltInMicrophone, allowMmap });
     cancelTimeout();
