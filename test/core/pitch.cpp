@@ -103,6 +103,18 @@ TEST("a low voice makes no click when it is shifted with too short a buffer") {
   }
 }
 
+TEST("a voice whose pitch jumps makes no click when it is shifted in a 10 ms buffer") {
+  double phase = 0;
+  const Signal input = sampled(4, kRate, [&](double t) {
+    phase += 2 * kPi * (std::fmod(t, 0.2) < 0.1 ? 68 : 105) / kRate;
+    return 0.4 * std::sin(phase);
+  });
+  for (double semitones : kShiftsSemitones) {
+    const float step = largestStep(renderShifted(input, semitones, 10));
+    CHECK(step < 2 * largestStep(input), semitones, step, largestStep(input));
+  }
+}
+
 TEST("turning the pitch shift off restores the exact delay") {
   RunningCore core({55, 0, 6}, kRate);
   render(core, createHum(120, 0.3, 0.2, kRate));
