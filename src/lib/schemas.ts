@@ -55,7 +55,7 @@ export const SettingsSchema = v.object({
   useBuiltInMicrophone: v.optional(v.boolean(), false),
   questionsOn: v.optional(v.boolean(), true),
   questionDeckId: v.optional(v.string()),
-  /** The index of each deck's current question, by deck id. */
+  /** The index of each deck's current question, modulo the deck's size, by deck id. */
   questionIndexes: v.optional(v.record(v.string(), CountSchema), {}),
   pacedRateSpm: v.optional(createRangeSchema(RATE_SPM), 120),
   pacedSetId: v.optional(v.string()),

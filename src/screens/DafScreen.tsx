@@ -14,10 +14,11 @@ import { DeckSheet } from '@/components/questions/DeckSheet';
 import { PillButton, RoundButton, Row, ScreenContainer, TopBar } from '@/components/ui';
 import { useAudioStream } from '@/hooks/audio/useAudioStream';
 import { useResolvedRoute } from '@/hooks/audio/useResolvedRoute';
+import { useQuestionRotation } from '@/hooks/practice/useQuestionRotation';
 import { useSessionPhase } from '@/hooks/practice/useSessionPhase';
 import { useVisit } from '@/hooks/practice/useVisit';
 import { useFrame } from '@/hooks/useFrame';
-import { useCalibration, useStores, useVisitSetting } from '@/hooks/useStores';
+import { useCalibration, useSetting, useStores, useVisitSetting } from '@/hooks/useStores';
 import { isRouteCalibrated } from '@/lib/route';
 import { createDafTool } from '@/stores/tools/dafTool';
 import type { ScreenProps, VisitParams } from '@/types/navigation';
@@ -34,6 +35,8 @@ function DafView({ params }: { params: VisitParams | undefined }) {
   const isCalibrated = isRouteCalibrated(useCalibration(), useResolvedRoute());
   const level = useVisitSetting(settings, 'dafLevelDb');
   const isPitchOn = useVisitSetting(settings, 'dafPitchSemitones').value !== 0;
+  const [questionsOn] = useSetting('questionsOn');
+  useQuestionRotation(isRunning && questionsOn);
   const closeSheet = () => setOpenSheet(null);
 
   return (

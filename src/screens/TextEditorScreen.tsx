@@ -65,6 +65,12 @@ function TextEditor({ navigation, route }: ScreenProps<'TextEditor'>) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.form, { paddingHorizontal: columnGutter }]}
       >
+        {editor.isResumed && editor.hasDraft && (
+          <TextButton
+            label="Keep this draft and start another"
+            onPress={() => navigation.replace('TextEditor', { isBlank: true })}
+          />
+        )}
         <TextField
           label="Title"
           placeholder="Optional"

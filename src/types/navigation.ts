@@ -30,8 +30,8 @@ export type RootRoutes = ToolRoutes & {
   ReadList: undefined;
   OwnTextList: undefined;
   OwnText: { id: string };
-  /** `id` is that of a text or a draft. Without it the editor starts a new text. */
-  TextEditor: { id?: string; outlineId?: string } | undefined;
+  /** `id` is that of a text or a draft. Without it the editor starts or resumes a new text. */
+  TextEditor: { id?: string; isBlank?: boolean; outlineId?: string } | undefined;
   Summary: undefined;
   /** `next` is the locked item that was tapped, which opens after the purchase. */
   Unlock: { next?: ToolDestination } | undefined;

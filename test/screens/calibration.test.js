@@ -171,6 +171,13 @@ describe('after Measure has raised the volume', () => {
     expect(screen.getByText('Turn the volume down')).toBeOnTheScreen();
   });
 
+  test('DAF asks if the stored flag cannot be read', async () => {
+    mockStorage.values.set('calibration', null);
+    await launch('daf');
+    await press('Start');
+    expect(screen.getByText('Turn the volume down')).toBeOnTheScreen();
+  });
+
   test('the tick asks too', async () => {
     await abandonMeasurement({ settings: { tickOn: true } });
     await press('Back', /^Paced speech/, 'Start');

@@ -170,6 +170,16 @@ describe('questions', () => {
     expect(screen.queryByTestId('question')).toBeNull();
   });
 
+  test('stay the same through a rotation', async () => {
+    await launch('daf');
+    await press('Start');
+    fireEvent(screen.getByRole('heading'), 'layout', {
+      nativeEvent: { layout: { width: 844, height: 390 } },
+    });
+    await advanceTime();
+    expect(getQuestion()).toBe(QUESTION_DECKS[0].questions[0]);
+  });
+
   test('move on at the next visit after practice', async () => {
     await launch('daf');
     await practise(10000);

@@ -74,6 +74,15 @@ describe('writing a text', () => {
     expect(screen.getByLabelText('Text')).toHaveDisplayValue('Half a sen');
   });
 
+  test('another text can be started without losing a draft', async () => {
+    await launch('texts');
+    await press('New text');
+    await typeInto('Text', 'Half a sen');
+    await press('Back', 'New text', 'Keep this draft and start another');
+    expect(screen.getByLabelText('Text')).toHaveDisplayValue('');
+    expect(mockStorage.keysUnder('text-draft/')).toHaveLength(1);
+  });
+
   test('a kill keeps the typing', async () => {
     const app = await launch('texts/new');
     await typeInto('Text', 'Half a sen');

@@ -192,6 +192,16 @@ describe('the tick', () => {
     expect(app.getOutputConfig().tickFrame).toBe(16 * (1500 - 20));
   });
 
+  test('leaves no warning in a later session without sound', async () => {
+    const app = await launch('paced', { settings });
+    await press('Start');
+    await app.set({ route: 'speaker' });
+    await press('Options');
+    await toggleSwitch('Tick on each beat');
+    await pressAfterGuard('Close', 'Start');
+    expect(screen.queryByText('The headphones changed')).toBeNull();
+  });
+
   test('ends and saves the session on an unplug', async () => {
     const app = await launch('paced', { settings });
     await press('Start');
@@ -261,6 +271,14 @@ describe('the set picker', () => {
     expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 110 });
   });
 
+  test('does not log a set that was selected but never practised', async () => {
+    await launch('paced');
+    await press('Start');
+    await advanceTime(10000);
+    await press(/^Exercise:/, /^On the phone/, 'Stop');
+    expect(mockStorage.log()).toMatchObject([{ setId: 'one-beat-words' }]);
+  });
+
   test('starts a new set at its first sentence', async () => {
     await launch('paced');
     await press('Start', 'Back a sentence', /^Exercise:/, /^Saying you stutter/);
@@ -320,6 +338,11 @@ describe('with a screen reader', () => {
     const app = await launch('paced', { screenReader: true, settings: { pacedRateSpm: 60 } });
     await press('Start', 'Ready');
     expect(app.phone().announcements).toEqual(['Started', 'I have time.']);
+  });
+
+  test('Free talk beats without waiting for Ready', async () => {
+    const app = await startWithScreenReader({ pacedSetId: 'free-talk' });
+    expect(app.phone().vibrations).toHaveLength(9);
   });
 
   test('pause and end are announced', async () => {

@@ -171,3 +171,10 @@ test('buttons keep their haptic with the beat’s vibration off', async () => {
   await press('Start');
   expect(pulse.mock.calls).toEqual([['touch']]);
 });
+
+test('a tap on the "Saved" toast dismisses it', async () => {
+  await launch('paced');
+  await practise(10000);
+  fireEvent.press(screen.getByText('Saved 10 sec'));
+  expect(screen.queryByText('Add a note')).toBeNull();
+});

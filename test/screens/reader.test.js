@@ -125,6 +125,22 @@ describe('with DAF', () => {
     expect(screen.getByText('The speaker would make a loud squeal')).toBeOnTheScreen();
   });
 
+  test('an unplug while paused saves the session with its DAF', async () => {
+    const app = await readWithDaf();
+    await press('Pause');
+    await app.set({ route: 'speaker' });
+    expect(mockStorage.log()).toMatchObject([{ delayMs: 75, durationSec: 11 }]);
+  });
+
+  test('an unplug while the echo is opening does not move the tick to the speaker', async () => {
+    const app = await launch(PATH, { unlocked: true, settings: { tickOn: true } });
+    await press('Start');
+    jest.spyOn(app.services.engine, 'open').mockReturnValueOnce(new Promise(() => {}));
+    await toggleSwitch('DAF while reading');
+    await app.set({ route: 'speaker' });
+    expect(app.phone().engineOpen).toBe(false);
+  });
+
   test('after an unplug, Resume goes on without DAF', async () => {
     const app = await readWithDaf();
     await app.set({ route: 'speaker' });

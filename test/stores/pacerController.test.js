@@ -11,7 +11,7 @@ function createPacer(initialSettings = {}) {
   const settings = {
     sentenceMode: 'continue',
     isSelfPaced: false,
-    isScreenReaderOn: false,
+    isNarrated: false,
     loops: true,
     rate: 120,
     ...initialSettings,
@@ -40,7 +40,7 @@ const COMMANDS = fc.array(
       options: fc.record({
         sentenceMode: fc.constantFrom('continue', 'rest', 'wait', 'repeat'),
         isSelfPaced: fc.boolean(),
-        isScreenReaderOn: fc.boolean(),
+        isNarrated: fc.boolean(),
       }),
     }),
   ),

@@ -41,7 +41,7 @@ export function DafStage({ tool, isRunning, onChooseDeck }: Props) {
   const orb = <Orb face={{ value: String(delayMs), unit: 'ms', testID: 'delay-value' }} />;
   const monitor = isRunning ? <VoiceTrace tool={tool} delayMs={delayMs} /> : <CalibrationLink />;
   const prompt = questionsOn ? (
-    <QuestionPrompt isRunning={isRunning} onChooseDeck={onChooseDeck} />
+    <QuestionPrompt onChooseDeck={onChooseDeck} />
   ) : (
     <Row style={styles.centred}>
       <SmallButton

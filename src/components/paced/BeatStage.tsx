@@ -28,6 +28,7 @@ function TapCircle({ practice }: { practice: PacerPractice }) {
   const { pacer, session } = practice;
   const pulseProgress = useBeatPulse(pacer);
   const tapRate = useStore(pacer, (state) => state.tapRate);
+  const isPaused = useStore(session, ({ phase }) => phase === 'paused');
   const isScreenReaderOn = useIsScreenReaderOn();
   const face =
     tapRate === null ? { value: 'Tap', unit: 'here' } : { value: String(tapRate), unit: 'SPM' };
@@ -44,6 +45,7 @@ function TapCircle({ practice }: { practice: PacerPractice }) {
       role="button"
       aria-label="Next syllable"
       testID="beat-circle"
+      disabled={isPaused}
       android_disableSound
       style={styles.circle}
       {...tapHandler}

@@ -14,11 +14,12 @@ import { VibrationSwitch } from './VibrationSwitch';
 
 interface Props {
   settings: VisitSettings;
+  isPaused: boolean;
   isDafOn: boolean;
   onShowSheet(sheet: PacerSheet): void;
 }
 
-export function PacedControls({ settings, isDafOn, onShowSheet }: Props) {
+export function PacedControls({ settings, isPaused, isDafOn, onShowSheet }: Props) {
   const { onDrag, ...rate } = useVisitSetting(settings, 'pacedRateSpm');
   const isSelfPaced = useVisitSetting(settings, 'selfPaced').value;
   const sentenceMode = useVisitSetting(settings, 'pacedSentenceMode').value;
@@ -32,7 +33,9 @@ export function PacedControls({ settings, isDafOn, onShowSheet }: Props) {
       {isSelfPaced ? (
         <View style={styles.tapHint}>
           <AppText tone="soft" centred>
-            Tap the circle as you say each syllable.
+            {isPaused
+              ? 'Paused. Resume when you are ready.'
+              : 'Tap the circle as you say each syllable.'}
           </AppText>
         </View>
       ) : (

@@ -40,6 +40,7 @@ export function PacedOptionsSheet({ practice, isDafOn, problems, onClose }: Prop
         </AppText>
       </SheetSection>
       <PacerOptions settings={practice.settings} modeSetting="pacedSentenceMode" />
+      <AudioWarnings problems={problems} />
       <SwitchRow
         label="DAF with the beat"
         value={`${delayMs} ms`}
@@ -47,7 +48,6 @@ export function PacedOptionsSheet({ practice, isDafOn, problems, onClose }: Prop
         on={isDafOn}
         onChange={practice.setDafOn}
       />
-      <AudioWarnings problems={problems} />
     </Sheet>
   );
 }

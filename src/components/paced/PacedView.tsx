@@ -11,6 +11,8 @@ import { QuestionPrompt } from '@/components/questions/QuestionPrompt';
 import { PillButton, RoundButton, Row, ScreenContainer, TopBar } from '@/components/ui';
 import { usePacerPractice } from '@/hooks/practice/usePacerPractice';
 import { usePacerSheets } from '@/hooks/practice/usePacerSheets';
+import { useQuestionRotation } from '@/hooks/practice/useQuestionRotation';
+import { useRateSuggestion } from '@/hooks/practice/useRateSuggestion';
 import { useFrame } from '@/hooks/useFrame';
 import { useStores } from '@/hooks/useStores';
 import type { VisitSettings } from '@/stores/practice/visitSettings';
@@ -40,6 +42,8 @@ export function PacedView({ set, settings, startsWithDaf }: Props) {
   const isIdle = phase === 'idle';
   const isPaused = phase === 'paused';
   const hasSentences = set.sentences !== null;
+  const suggestRate = useRateSuggestion(settings);
+  useQuestionRotation(!isIdle && !hasSentences);
   useLayoutEffect(() => practice.loadSet(set), [practice, set]);
 
   return (
@@ -63,12 +67,21 @@ export function PacedView({ set, settings, startsWithDaf }: Props) {
             {hasSentences ? (
               <CurrentSentence pacer={pacer} />
             ) : (
-              <QuestionPrompt isRunning={!isIdle} onChooseDeck={() => showSheet('decks')} />
+              <QuestionPrompt onChooseDeck={() => showSheet('decks')} />
             )}
-            <ReadyButton practice={practice} modeSetting="pacedSentenceMode" />
           </>
         }
-        controls={<PacedControls settings={settings} isDafOn={isDafOn} onShowSheet={showSheet} />}
+        stageAction={
+          hasSentences && <ReadyButton practice={practice} modeSetting="pacedSentenceMode" />
+        }
+        controls={
+          <PacedControls
+            isPaused={isPaused}
+            settings={settings}
+            isDafOn={isDafOn}
+            onShowSheet={showSheet}
+          />
+        }
         actions={
           <>
             <RoundButton
@@ -89,7 +102,12 @@ export function PacedView({ set, settings, startsWithDaf }: Props) {
         }
       />
       {openSheet === 'sets' && (
-        <SetSheet settings={settings} selectedId={set.id} onClose={closeSheet} />
+        <SetSheet
+          settings={settings}
+          selectedId={set.id}
+          onSuggestRate={suggestRate}
+          onClose={closeSheet}
+        />
       )}
       {openSheet === 'options' && (
         <PacedOptionsSheet

@@ -11,7 +11,7 @@ import {
   toSetId,
 } from '@/content/catalogue';
 import { useLastPractised } from '@/hooks/log/useLastPractised';
-import { useOwnTexts, useStores, useUnlocked, useVisitSetting } from '@/hooks/useStores';
+import { useOwnTexts, useUnlocked } from '@/hooks/useStores';
 import { isContentAvailable } from '@/lib/access';
 import { capitalize } from '@/lib/format';
 import type { VisitSettings } from '@/stores/practice/visitSettings';
@@ -37,13 +37,12 @@ function SetRow({ choice, ...row }: { choice: SetChoice; selected: boolean; onPr
 interface Props {
   settings: VisitSettings;
   selectedId: string;
+  onSuggestRate(rateSpm: number): void;
   onClose(): void;
 }
 
-export function SetSheet({ settings, selectedId, onClose }: Props) {
-  const { toasts } = useStores();
+export function SetSheet({ settings, selectedId, onSuggestRate, onClose }: Props) {
   const isUnlocked = useUnlocked();
-  const rate = useVisitSetting(settings, 'pacedRateSpm');
   const ownChoices = useOwnTexts((state) => state.texts)
     .slice(0, RECENT_TEXT_COUNT)
     .map(({ id, title }) => ({ id: toSetId(id), title }));
@@ -57,9 +56,7 @@ export function SetSheet({ settings, selectedId, onClose }: Props) {
   function handleSelect({ id, suggestedSpm }: SetChoice) {
     settings.saveValue('pacedSetId', id);
     onClose();
-    if (!suggestedSpm || suggestedSpm === rate.value || settings.getValues().selfPaced) return;
-    const action = { label: `Use ${suggestedSpm} SPM`, onPress: () => rate.onChange(suggestedSpm) };
-    toasts.show({ kind: 'note', text: 'Suggested rate', action });
+    if (suggestedSpm) onSuggestRate(suggestedSpm);
   }
 
   const renderChoice = (choice: SetChoice) => (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/ui';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useFrame } from '@/hooks/useFrame';
 import { COLUMN_WIDTH, GAP, usePalette } from '@/theme';
 
@@ -13,6 +14,8 @@ interface Props {
   status?: ReactNode;
   /** Fills the remaining space. */
   stage: ReactNode;
+  /** Follows `stage`, and is pinned instead if large text could push it out of view. */
+  stageAction?: ReactNode;
   controls?: ReactNode;
   /** Always in view, above `actions`. */
   pinned?: ReactNode;
@@ -23,7 +26,9 @@ interface Props {
 }
 
 /** Stacks a tool's parts in portrait, and puts the stage beside the rest in landscape. */
-export function ToolLayout({ status, stage, controls, pinned, actions, largeStage }: Props) {
+export function ToolLayout(props: Props) {
+  const { status, stage, stageAction, controls, pinned, actions, largeStage } = props;
+  const pinsStageAction = useFontScale() > 1;
   const { isLandscape, isTablet, isCompact, gutter } = useFrame();
   const { border } = usePalette();
   const gap = isCompact ? GAP.tight : isTablet ? GAP.page : GAP.medium;
@@ -40,6 +45,7 @@ export function ToolLayout({ status, stage, controls, pinned, actions, largeStag
         paddingBottom: isCompact ? GAP.small : gutter,
       }}
     >
+      {pinsStageAction && stageAction}
       {pinned && <View style={styles.column}>{pinned}</View>}
       <Row style={styles.column}>{actions}</Row>
     </View>
@@ -49,7 +55,10 @@ export function ToolLayout({ status, stage, controls, pinned, actions, largeStag
     return (
       <View style={styles.sideBySide}>
         <View style={[styles.stage, !largeStage && styles.boundedHeight]}>
-          <ScrollView {...scrollProps}>{stage}</ScrollView>
+          <ScrollView {...scrollProps}>
+            {stage}
+            {!pinsStageAction && stageAction}
+          </ScrollView>
         </View>
         <View style={[styles.panel, styles.boundedHeight, { borderColor: border }]}>
           <ScrollView {...scrollProps}>
@@ -67,6 +76,7 @@ export function ToolLayout({ status, stage, controls, pinned, actions, largeStag
       <ScrollView {...scrollProps}>
         {status}
         {stage}
+        {!pinsStageAction && stageAction}
         {controls && <View style={[styles.column, { gap }]}>{controls}</View>}
       </ScrollView>
       {footer}

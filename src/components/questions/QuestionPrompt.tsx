@@ -1,35 +1,17 @@
-import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, RoundButton, Row, SmallButton } from '@/components/ui';
 import { useQuestion } from '@/hooks/practice/useQuestion';
-import { useScreenExit } from '@/hooks/practice/useScreenExit';
 import { useFrame } from '@/hooks/useFrame';
-import { useStores } from '@/hooks/useStores';
 import { GAP, TEXT_STYLES } from '@/theme';
 
 const RESERVED_LINE_COUNT = 3;
 
-interface Props {
-  isRunning: boolean;
-  onChooseDeck(): void;
-}
-
-export function QuestionPrompt({ isRunning, onChooseDeck }: Props) {
-  const { announcements } = useStores();
+export function QuestionPrompt({ onChooseDeck }: { onChooseDeck(): void }) {
   const { isNarrow, textScale, isCompact } = useFrame();
   const { deck, question, advanceQuestion } = useQuestion();
   const minHeight = RESERVED_LINE_COUNT * TEXT_STYLES.question.lineHeight * textScale;
   const deckButton = { label: `Questions: ${deck.title}`, onPress: onChooseDeck };
-  const answeredQuestion = useRef<string>(null);
-
-  // A question that was shown during practice is not offered again at the next visit.
-  useEffect(() => {
-    if (isRunning) answeredQuestion.current = question;
-  }, [isRunning, question]);
-  useScreenExit(() => {
-    if (answeredQuestion.current === question) advanceQuestion();
-  });
 
   return (
     <View style={{ gap: isCompact ? GAP.tight : GAP.small }}>
@@ -50,10 +32,7 @@ export function QuestionPrompt({ isRunning, onChooseDeck }: Props) {
         ) : (
           <SmallButton variant="menu" text={deck.title} {...deckButton} />
         )}
-        <SmallButton
-          text="Another question"
-          onPress={() => announcements.announce(advanceQuestion())}
-        />
+        <SmallButton text="Another question" onPress={advanceQuestion} />
       </Row>
     </View>
   );

@@ -78,12 +78,8 @@ export function ReaderView({ text, params, onFinish }: Props) {
             <AudioWarnings problems={problems} />
           </>
         }
-        stage={
-          <>
-            <ReaderText text={text} pacer={pacer} />
-            <ReadyButton practice={practice} modeSetting="readSentenceMode" />
-          </>
-        }
+        stage={<ReaderText text={text} pacer={pacer} />}
+        stageAction={<ReadyButton practice={practice} modeSetting="readSentenceMode" />}
         controls={<ReaderControls practice={practice} isDafOn={isDafOn} onShowSheet={showSheet} />}
         actions={
           <>

@@ -1,5 +1,5 @@
 import { useEffect, useSyncExternalStore } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -10,7 +10,6 @@ import { COLUMN_WIDTH, CORNER, GAP, TAB_BAR_HEIGHT, TARGET, usePalette } from '@
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Row } from './Row';
 import { TextButton } from './TextButton';
 
 const DURATION_MS = 4000;
@@ -22,14 +21,15 @@ const ICONS = {
   problem: { name: 'alert-circle', tone: 'warning' },
 } as const;
 
-/** The current toast, above the tab bar or the screen's main action. */
+/** The current toast, above the tab bar, the main action or a sheet. One that takes taps closes on a tap. */
 export function Toast() {
   const { appLifecycle } = useServices();
-  const { toasts, announcements } = useStores();
+  const { toasts, announcements, sheets } = useStores();
   const { raised, border, shade } = usePalette();
   const { gutter } = useFrame();
   const insets = useSafeAreaInsets();
   const pendingToast = useStore(toasts, (state) => state.toast);
+  const isOverSheet = useStore(sheets, (state) => state.openCount > 0);
   const lifecycleState = useSyncExternalStore(appLifecycle.onChange, appLifecycle.current);
   // A toast raised in the background is shown on return.
   const toast = lifecycleState === 'background' ? null : pendingToast;
@@ -45,6 +45,9 @@ export function Toast() {
 
   if (!toast) return null;
   const { kind, text, detail, action } = toast;
+  const position = isOverSheet
+    ? { top: insets.top + GAP.small }
+    : { bottom: insets.bottom + TAB_BAR_HEIGHT + gutter + GAP.medium };
 
   function handleAction() {
     toasts.dismiss();
@@ -52,10 +55,7 @@ export function Toast() {
   }
 
   return (
-    <View
-      role="status"
-      style={[styles.container, { bottom: insets.bottom + TAB_BAR_HEIGHT + gutter + GAP.medium }]}
-    >
+    <View role="status" style={[styles.container, position]}>
       <View
         style={[
           styles.toast,
@@ -63,7 +63,12 @@ export function Toast() {
           { backgroundColor: raised, borderColor: border, boxShadow: `0 6px 24px ${shade}` },
         ]}
       >
-        <Row gap={GAP.small} style={styles.message}>
+        <Pressable
+          accessible={false}
+          disabled={!action}
+          onPress={toasts.dismiss}
+          style={[styles.message, !action && styles.passive]}
+        >
           <Icon {...ICONS[kind]} />
           <View style={styles.text}>
             <AppText variant="strong" maxFontSizeMultiplier={1.5}>
@@ -75,7 +80,7 @@ export function Toast() {
               </AppText>
             )}
           </View>
-        </Row>
+        </Pressable>
         {action && <TextButton label={action.label} dismisses onPress={handleAction} />}
       </View>
     </View>
@@ -102,6 +107,13 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.large,
     borderWidth: 1,
   },
-  message: { flexGrow: 1, flexBasis: '55%', minHeight: TARGET },
+  message: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.small,
+    flexGrow: 1,
+    flexBasis: '55%',
+    minHeight: TARGET,
+  },
   text: { flex: 1, paddingVertical: GAP.small },
 });

@@ -49,5 +49,5 @@ export function TopBar({ title, children }: Props) {
 const styles = StyleSheet.create({
   side: { flexGrow: 1, minWidth: TARGET },
   end: { justifyContent: 'flex-end' },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 });

@@ -10,6 +10,7 @@ import { useSessionPhase } from './useSessionPhase';
 
 /** Binds Paced speech's or the Reader's controller to its screen. */
 export function usePacerPractice(practice: PacerPractice, startsWithDaf: boolean) {
+  const { audio, sheets } = useStores();
   const phase = useSessionPhase(practice);
   const dafSwitch = useStore(practice.audio, (state) => state.dafSwitch);
   const stream = useAudioStream(practice.audio.stream, dafSwitch === 'off' ? 'tick' : 'echo');
@@ -18,7 +19,8 @@ export function usePacerPractice(practice: PacerPractice, startsWithDaf: boolean
     if (startsWithDaf) void practice.setDafOn(true);
   }, [practice, startsWithDaf]);
 
-  useSubscription(useStores().sheets.subscribe, ({ openCount }: { openCount: number }) => {
+  useSubscription(audio.onOutputChange, practice.handleOutputChange);
+  useSubscription(sheets.subscribe, ({ openCount }: { openCount: number }) => {
     if (openCount > 0) practice.pauseIfActive();
   });
 

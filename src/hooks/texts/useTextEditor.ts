@@ -20,13 +20,14 @@ export function useTextEditor(params: RootRoutes['TextEditor']) {
     const state = ownTexts.getState();
     const requested = [...state.drafts, ...state.texts].find((text) => text.id === params?.id);
     // "New text" resumes the latest draft that was never saved.
-    const resumedDraft = outline ? undefined : selectNewDrafts(state)[0];
+    const resumedDraft = outline || params?.isBlank ? undefined : selectNewDrafts(state)[0];
     return (requested ?? resumedDraft)?.id ?? randomUUID();
   });
   const savedText = useOwnTexts(({ texts }) => texts.find((text) => text.id === id));
   const draft = useOwnTexts(({ drafts }) => drafts.find((text) => text.id === id));
   const otherTextCount = useOwnTexts(({ texts }) => texts.filter((text) => text.id !== id).length);
   const [isNew] = useState(!savedText);
+  const [isResumed] = useState(!savedText && draft !== undefined);
   const [saveError, setSaveError] = useState<EditorError | null>(null);
 
   const initialFields = savedText ?? outline ?? EMPTY_FIELDS;
@@ -52,6 +53,7 @@ export function useTextEditor(params: RootRoutes['TextEditor']) {
   return {
     id,
     isNew,
+    isResumed,
     fields: { title, body },
     hasDraft: draft !== undefined,
     // A blank body is an error only once Save has been pressed.

@@ -20,7 +20,8 @@ export interface PacerRules {
   sentenceMode: SentenceMode;
   /** The user's taps replace the clock, and with it the timed rests. */
   isSelfPaced: boolean;
-  isScreenReaderOn: boolean;
+  /** A screen reader reads each sentence before it is spoken. */
+  isNarrated: boolean;
   loops: boolean;
 }
 
@@ -35,8 +36,7 @@ export const getSentenceStart = (sentenceIndex: number): TextCursor => ({
 
 export const INITIAL_STEP: PacerStep = createStep(getSentenceStart(0), 'pending');
 
-const waitsForReady = (rules: PacerRules) =>
-  rules.sentenceMode === 'wait' || rules.isScreenReaderOn;
+const waitsForReady = (rules: PacerRules) => rules.sentenceMode === 'wait' || rules.isNarrated;
 
 /** The step that follows Ready. */
 export function getReadyStep(cursor: TextCursor, rules: PacerRules): PacerStep {
@@ -49,7 +49,7 @@ export function getReadyStep(cursor: TextCursor, rules: PacerRules): PacerStep {
 export function getStartStep(step: PacerStep, rules: PacerRules): PacerStep {
   const isAlreadyTapped = rules.isSelfPaced && step.phase === 'highlighted';
   if (isAlreadyTapped) return step;
-  if (rules.isScreenReaderOn && step.unitIndex === 0) return createStep(step, 'awaitingReady');
+  if (rules.isNarrated && step.unitIndex === 0) return createStep(step, 'awaitingReady');
   return getReadyStep(step, rules);
 }
 

@@ -22,6 +22,7 @@ export function createDafController(stores: Stores, settings: VisitSettings, opt
     ...streamOptions,
     onOpen: () => scheduleTick(null),
   });
+  let lastSentDetails: SessionDetails = {};
   let tickFrame: number | null = null;
   let unsubscribeSettings: (() => void) | undefined;
 
@@ -33,9 +34,10 @@ export function createDafController(stores: Stores, settings: VisitSettings, opt
 
   function sendOutputConfig() {
     if (stream.getState().status !== 'open') return;
-    const { bufferMs, roundTripMs } = getPlan();
+    const { delayMs, bufferMs, roundTripMs } = getPlan();
     const { dafLevelDb: gainDb, dafPitchSemitones: pitchSemitones } = settings.getValues();
     const { isEchoMuted } = store.getState();
+    lastSentDetails = { delayMs, pitchSemitones: pitchSemitones || undefined };
     stream.setOutputConfig({
       bufferMs,
       gainDb,
@@ -52,11 +54,6 @@ export function createDafController(stores: Stores, settings: VisitSettings, opt
     sendOutputConfig();
   }
 
-  function getSessionDetails(): SessionDetails {
-    const { dafPitchSemitones } = settings.getValues();
-    return { delayMs: getPlan().delayMs, pitchSemitones: dafPitchSemitones || undefined };
-  }
-
   store.subscribe(sendOutputConfig);
   // The stored settings outlive this controller, so it listens to them only while it is open.
   stream.subscribe(({ status }) => {
@@ -70,7 +67,8 @@ export function createDafController(stores: Stores, settings: VisitSettings, opt
     stream,
     sendOutputConfig,
     scheduleTick,
-    getSessionDetails,
+    /** The delay and pitch that were last heard, whatever the route has become since. */
+    getSessionDetails: () => lastSentDetails,
     setEchoMuted: (isEchoMuted: boolean) => store.setState({ isEchoMuted }),
   };
 }

@@ -7,8 +7,13 @@ import type { RecordStore } from '../recordStore';
 /** Calibration raises the system volume. No echo or tick plays until the user has lowered it. */
 export function createVolumeCheck(calibration: RecordStore<Calibration>) {
   const store = createStore(() => ({ isPrompting: false }));
-  const isVolumeRaised = () => calibration.getState().value.isVolumeRaised;
   let resolvePrompt: ((isConfirmed: boolean) => void) | undefined;
+
+  /** An unreadable record may hold the flag, so it counts as set. */
+  function isVolumeRaised(): boolean {
+    const { value, readError } = calibration.getState();
+    return value.isVolumeRaised || readError !== null;
+  }
 
   function closePrompt(isConfirmed: boolean) {
     if (!resolvePrompt) return;

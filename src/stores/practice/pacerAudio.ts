@@ -40,6 +40,7 @@ export function createPacerAudio(
     }
     if (isTickOn()) return daf.stream.open('tick');
     daf.stream.close();
+    if (store.getState().dafSwitch === 'off') daf.stream.clearFault();
     return true;
   }
 
@@ -52,8 +53,7 @@ export function createPacerAudio(
 
   /** After `open` has failed, turns DAF off if the device refused it. Returns whether it did. */
   function refuseUnavailableDaf(): boolean {
-    const { fault } = daf.stream.getState();
-    const isRefused = isDafOn() && (isDafBlocked() || (fault !== null && fault !== 'background'));
+    const isRefused = isDafOn() && (isDafBlocked() || daf.stream.getState().fault === 'failed');
     if (isRefused) store.setState({ dafSwitch: 'refused' });
     return isRefused;
   }
@@ -76,6 +76,8 @@ export function createPacerAudio(
   return {
     ...store,
     stream: daf.stream,
+    isDafOn,
+    isTickOn,
     open,
     setDafOn,
     refuseUnavailableDaf,

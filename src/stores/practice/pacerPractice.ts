@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 import type { PacerSentence } from '@/lib/pace/pacerSentences';
 import { getSentenceStart, type PacerRules } from '@/lib/pace/pacerSteps';
 import type { SessionDetails } from '@/lib/schemas';
+import type { AudioRoute } from '@/types/audio';
 
 import type { Stores } from '../stores';
 import { createPacerAudio } from './pacerAudio';
@@ -14,7 +15,7 @@ import type { VisitSettings } from './visitSettings';
 interface PacerPracticeOptions {
   tool: 'paced' | 'read';
   sentences: PacerSentence[];
-  getRules(): Omit<PacerRules, 'isScreenReaderOn'>;
+  getRules(): PacerRules;
   getRatePerMinute(): number;
   getSessionDetails(audioDetails: SessionDetails): SessionDetails;
 }
@@ -25,7 +26,7 @@ export function createPacerPractice(
   settings: VisitSettings,
   options: PacerPracticeOptions,
 ) {
-  const { announcements, haptics, permission, volumeCheck, services } = stores;
+  const { announcements, haptics, permission, volumeCheck } = stores;
   const { tool, sentences, getRules, getRatePerMinute } = options;
   /** `finishedSec` is the session's duration, from the end of the text until the pacer moves. */
   const store = createStore<{ finishedSec: number | null }>(() => ({ finishedSec: null }));
@@ -36,7 +37,7 @@ export function createPacerPractice(
   }));
   const pacer = createPacerController({
     sentences,
-    getRules: () => ({ ...getRules(), isScreenReaderOn: services.announcer.isScreenReaderOn() }),
+    getRules,
     getRatePerMinute,
     onFinish: finish,
     onWaitTimeout: pause,
@@ -92,15 +93,22 @@ export function createPacerPractice(
     audio.setDafOn(isOn);
     if (!session.isRunning()) return audio.stream.close();
 
-    const needsEcho = audio.getState().dafSwitch === 'on';
-    if (needsEcho && (!permission.isGranted() || volumeCheck.isVolumeRaised())) {
-      // A dialog will cover the text, so the session pauses until it is answered.
-      pause();
-      await start();
-      if (audio.refuseUnavailableDaf()) await start();
-    } else if (!(await audio.open()) && audio.refuseUnavailableDaf()) {
-      await audio.open();
-    }
+    // A dialog would cover the text, so the session pauses until it is answered.
+    const needsDialog =
+      audio.isDafOn() && (!permission.isGranted() || volumeCheck.isVolumeRaised());
+    if (needsDialog) pause();
+    const reopen = needsDialog ? start : audio.open;
+    await reopen();
+
+    const { fault } = audio.stream.getState();
+    if (fault === 'route' || fault === 'interrupted') stop(fault);
+    else if (audio.refuseUnavailableDaf()) await reopen();
+  }
+
+  /** A paused session has no stream to fail, but must not resume its sound on the speaker. */
+  function handleOutputChange({ output }: AudioRoute) {
+    const losesOutput = audio.isDafOn() || (audio.isTickOn() && output === 'speaker');
+    if (session.getState().phase === 'paused' && losesOutput) stop('route');
   }
 
   return {
@@ -115,6 +123,7 @@ export function createPacerPractice(
     pauseIfActive,
     stop,
     setDafOn,
+    handleOutputChange,
   };
 }
 

@@ -9,10 +9,11 @@ import type { Stores } from '../stores';
 /** The Paced speech screen's controller. */
 export function createPacedTool(stores: Stores, settings: VisitSettings, initialSet: PacedContent) {
   let currentSet = initialSet;
+  /** As of the last Start or Resume, since a choice made in a final pause was never practised. */
+  let practised = { set: initialSet, isSelfPaced: false };
 
   function getRateSpm(): number | null {
-    const { selfPaced, pacedRateSpm } = settings.getValues();
-    return selfPaced ? pacer.getState().tapRate : pacedRateSpm;
+    return practised.isSelfPaced ? pacer.getState().tapRate : settings.getValues().pacedRateSpm;
   }
 
   const practice = createPacerPractice(stores, settings, {
@@ -21,21 +22,28 @@ export function createPacedTool(stores: Stores, settings: VisitSettings, initial
     getRatePerMinute: () => getRateSpm() ?? 0,
     getRules() {
       const { pacedSentenceMode, selfPaced } = settings.getValues();
-      return { sentenceMode: pacedSentenceMode, isSelfPaced: selfPaced, loops: true };
+      const isNarrated =
+        stores.services.announcer.isScreenReaderOn() && currentSet.sentences !== null;
+      return { sentenceMode: pacedSentenceMode, isSelfPaced: selfPaced, isNarrated, loops: true };
     },
     getSessionDetails: (audioDetails) => ({
       ...audioDetails,
       rateSpm: getRateSpm(),
-      selfPaced: settings.getValues().selfPaced || undefined,
-      setId: currentSet.id,
-      ...(currentSet.ownTextId && { textId: currentSet.ownTextId, textTitle: currentSet.title }),
+      selfPaced: practised.isSelfPaced || undefined,
+      setId: practised.set.id,
+      ...(practised.set.ownTextId && {
+        textId: practised.set.ownTextId,
+        textTitle: practised.set.title,
+      }),
     }),
   });
   const { pacer, session } = practice;
 
-  // The next session starts from the beginning of the current sentence.
   session.subscribe(({ phase }) => {
+    if (phase === 'running')
+      practised = { set: currentSet, isSelfPaced: settings.getValues().selfPaced };
     if (phase !== 'idle') return;
+    // The next session starts from the beginning of the current sentence.
     pacer.moveTo(getSentenceStart(pacer.getState().step.sentenceIndex));
     pacer.resetTapRate();
   });

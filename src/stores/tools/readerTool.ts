@@ -14,6 +14,7 @@ export function createReaderTool(stores: Stores, settings: VisitSettings, text: 
     getRules: () => ({
       sentenceMode: settings.getValues().readSentenceMode,
       isSelfPaced: false,
+      isNarrated: stores.services.announcer.isScreenReaderOn(),
       loops: false,
     }),
     getSessionDetails: (audioDetails) => ({

@@ -30,6 +30,8 @@ test.each([
   ['a time', ['Come at 9 a.m.', 'Bring the letter.']],
   ['a single capital', ['Take vitamin D.', 'It helps.']],
   ['a street', ['I live on High St.', 'The door is red.']],
+  ['a drive', ['I live at 12 Elm Dr.', 'My postcode is LS6 2AB.']],
+  ['a spelled name', ['It is spelt L E E.', 'Call me Sam.']],
   ['a name that is also an abbreviation', ['This is Jan.', 'Sam is away.']],
   ['lower-case chat', ['hi.', 'are you there??', 'ring me']],
   ['an emoji that follows the mark', ['Thanks! 🙂', 'See you.']],

@@ -15,6 +15,7 @@ const CASES_BY_KIND = {
   ],
   units: [
     ['Up 12.5%.', 'Up twelve point five per cent.'],
+    ['I am 5’11" tall.', 'I am five foot eleven tall.'],
     ['It is -5°C.', 'It is minus five degrees Celsius.'],
     ['Take 500mg in 1 hr.', 'Take five hundred milligrams in one hour.'],
   ],

@@ -27,6 +27,9 @@ const NUMBER_ABBREVIATIONS = createWordSet(`
 const TRAILING_ABBREVIATIONS = createWordSet(`
   etc approx appt dept ltd inc co corp jr sr st rd ave min mins hr hrs incl esp al ph.d b.sc m.sc`);
 
+/** Saint or Street, Doctor or Drive. */
+const TITLES_OR_STREETS = createWordSet('st dr');
+
 /** After an initial, these start a new sentence; any other capitalised word continues a name. */
 const SENTENCE_OPENERS = createWordSet(`
   a after an and are as at but can could did do for he her here his how i if in is it my no now on
@@ -39,6 +42,10 @@ const isSentenceOpener = ({ core, trailingMarks }: WordSpan) =>
   startsWithUpperCase(core) &&
   SENTENCE_OPENERS.has(core.toLowerCase().replace(/['’].*/, '')) &&
   !(INITIALS.test(core) && trailingMarks.startsWith('.'));
+
+/** A capital with no full stop, as in "L E E". "A" and "I" may be words before an initial. */
+const isSpelledLetter = (token?: WordSpan) =>
+  token !== undefined && /^[B-HJ-Z]$/.test(token.core) && !token.trailingMarks.includes('.');
 
 const isTrailingAbbreviation = (word: string) =>
   TRAILING_ABBREVIATIONS.has(word) || TIME_SUFFIX.test(word);
@@ -66,7 +73,10 @@ function isSentenceEnd(token: WordSpan, index: number, tokens: WordSpan[]): bool
 
   if (isAbbreviation(token, index, tokens)) {
     const word = token.core.toLowerCase();
-    if (word === 'st' || INITIALS.test(token.core)) return index > 0 && isSentenceOpener(next);
+    if (INITIALS.test(token.core) && isSpelledLetter(tokens[index - 1])) return true;
+    if (TITLES_OR_STREETS.has(word) || INITIALS.test(token.core)) {
+      return index > 0 && isSentenceOpener(next);
+    }
     return (
       isTrailingAbbreviation(word) &&
       startsWithUpperCase(next.core) &&

@@ -107,6 +107,11 @@ export const QUANTITY_RULES: RewriteRule[] = [
       return unit ? spellQuantity(numeral, unit) : null;
     },
   },
+  // 5'11"
+  {
+    pattern: /\b(\d)['’′] ?(\d{1,2})(?!\d)["”″]?/g,
+    rewrite: ([, feet = '', inches = '']) => `${spellNumber(feet)} foot ${spellNumber(inches)}`,
+  },
   // 3rd, 1,000th
   {
     pattern: /\b(\d{1,3}(?:,?\d{3}){0,4})(?:st|nd|rd|th)\b/gi,
