@@ -1,5 +1,5 @@
 /** A cut-off closer to half the sample rate than this would make the filter ring. */
-const HIGHEST_CUT_OFF = 0.45;
+const MAX_CUTOFF_RATIO = 0.45;
 
 /** A second-order Butterworth filter. */
 export class Butterworth {
@@ -10,8 +10,8 @@ export class Butterworth {
   private state1 = 0;
   private state2 = 0;
 
-  constructor(kind: 'high-pass' | 'low-pass', cutOffHz: number, sampleRate: number) {
-    const warped = Math.tan(Math.PI * Math.min(cutOffHz / sampleRate, HIGHEST_CUT_OFF));
+  constructor(kind: 'high-pass' | 'low-pass', cutoffHz: number, sampleRate: number) {
+    const warped = Math.tan(Math.PI * Math.min(cutoffHz / sampleRate, MAX_CUTOFF_RATIO));
     const squared = warped * warped;
     const scale = 1 / (1 + Math.SQRT2 * warped + squared);
     this.b0 = kind === 'low-pass' ? squared * scale : scale;

@@ -1,10 +1,10 @@
 import type { OnsetOutcome } from '@/types/onset';
 
 import { SOUND_OVER_FLOOR } from './NoiseFloor';
-import { framesIn } from './units';
+import { msToFrames } from './units';
 
-const WAIT_FRAMES = framesIn(700);
-const LONGEST_BREATH_FRAMES = framesIn(8000);
+const WAIT_FRAMES = msToFrames(700);
+const LONGEST_BREATH_FRAMES = msToFrames(8000);
 
 interface Held {
   outcome: OnsetOutcome;

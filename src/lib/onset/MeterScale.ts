@@ -1,7 +1,7 @@
 import { SOUND_OVER_FLOOR } from './NoiseFloor';
-import { amplitudeAbove, powerOfDb } from './units';
+import { getAmplitudeAboveFloor, dbToPower } from './units';
 
-const HEADROOM = powerOfDb(3);
+const HEADROOM = dbToPower(3);
 
 /**
  * Scales the live meter by the square root of amplitude. In decibels every start would look
@@ -12,7 +12,7 @@ export class MeterScale {
   private nextTopPower: number;
 
   constructor(topDb: number) {
-    this.topPower = this.nextTopPower = powerOfDb(topDb);
+    this.topPower = this.nextTopPower = dbToPower(topDb);
   }
 
   /** Moves the top halfway, in decibels, towards this person's own loudness. */
@@ -21,7 +21,7 @@ export class MeterScale {
   }
 
   level(power: number, floor: number): number {
-    const amplitude = amplitudeAbove(power, floor * SOUND_OVER_FLOOR);
+    const amplitude = getAmplitudeAboveFloor(power, floor * SOUND_OVER_FLOOR);
     // The scale changes only in silence, where the line cannot jump.
     if (amplitude === 0) this.topPower = this.nextTopPower;
     return Math.min(1, Math.sqrt(amplitude / Math.sqrt(this.topPower)));

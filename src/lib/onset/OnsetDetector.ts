@@ -2,20 +2,20 @@ import type { OnsetStage } from '@/types/content';
 import type { OnsetOutcome } from '@/types/onset';
 
 import { AttemptFinder } from './AttemptFinder';
-import { HeardSound } from './HeardSound';
+import { FrameAnalyzer } from './FrameAnalyzer';
 import { HeldOutcome } from './HeldOutcome';
 import { MeterScale } from './MeterScale';
 import { NoiseFloor } from './NoiseFloor';
 import { ENVELOPE_LAG_FRAMES } from './PowerEnvelope';
 import { STAGE_SETTINGS } from './stageSettings';
-import { framesIn } from './units';
+import { MIN_POWER, msToFrames } from './units';
 import { UtteranceGate } from './UtteranceGate';
 
-const FRAMES_PER_LEVEL = framesIn(20);
+const FRAMES_PER_LEVEL = msToFrames(20);
 
 /** Listens to a stream of microphone samples, and judges how each utterance starts. */
 export class OnsetDetector {
-  private readonly heard: HeardSound;
+  private readonly heard: FrameAnalyzer;
   private readonly finder: AttemptFinder;
   private readonly gate: UtteranceGate;
   private readonly meter: MeterScale;
@@ -25,7 +25,7 @@ export class OnsetDetector {
 
   constructor(stage: OnsetStage, sampleRate: number) {
     const settings = STAGE_SETTINGS[stage];
-    this.heard = new HeardSound(sampleRate, settings.lowPassHz);
+    this.heard = new FrameAnalyzer(sampleRate, settings.lowPassHz);
     this.finder = new AttemptFinder(this.heard, settings);
     this.gate = new UtteranceGate(settings.pauseMs);
     this.meter = new MeterScale(settings.meterTopDb);
@@ -37,7 +37,7 @@ export class OnsetDetector {
     const outcomes: OnsetOutcome[] = [];
     this.heard.push(samples, (power, dropoutEdge) => {
       // The zeros of a dropout say nothing about the room.
-      if (dropoutEdge > 0) this.floor.relearn();
+      if (dropoutEdge >= MIN_POWER) this.floor.relearn();
       if (!this.isHeldOff || !this.floor.isKnown) this.floor.add(power);
       const outcome = this.listen(power);
       if (outcome) outcomes.push(outcome);
@@ -62,7 +62,7 @@ export class OnsetDetector {
 
   /** Ignores the next `durationMs` of input, and the rest of any sound that outlasts it. */
   suppressInput(durationMs: number): void {
-    const until = this.heard.power.length + framesIn(durationMs) + ENVELOPE_LAG_FRAMES;
+    const until = this.heard.power.length + msToFrames(durationMs) + ENVELOPE_LAG_FRAMES;
     if (durationMs > 0 && until > this.heldOffUntil) this.heldOffUntil = until;
   }
 

@@ -1,4 +1,4 @@
-import { FRAME_MS, framesIn } from './units';
+import { FRAME_MS, msToFrames } from './units';
 
 /** Long enough to smooth away the pitch ripple of a low voice. */
 const WINDOW_MS = 40;
@@ -6,10 +6,10 @@ const HANN = Float64Array.from(
   { length: WINDOW_MS },
   (_, ms) => (2 / WINDOW_MS) * Math.sin((Math.PI * (ms + 0.5)) / WINDOW_MS) ** 2,
 );
-const LEAST_UNCLIPPED_SHARE = 0.01;
+const MIN_UNCLIPPED_RATIO = 0.01;
 
-/** A frame describes the middle of its window, this long before it is complete. */
-export const ENVELOPE_LAG_FRAMES = framesIn(WINDOW_MS / 2);
+/** The group delay: a frame describes the centre of its window. */
+export const ENVELOPE_LAG_FRAMES = msToFrames(WINDOW_MS / 2);
 
 /** Mean power under a Hann window. Samples are first summed by the millisecond, to save work. */
 export class PowerEnvelope {
@@ -17,7 +17,7 @@ export class PowerEnvelope {
   private readonly clippedByMs = new Float64Array(WINDOW_MS);
   private readonly samplesPerMs: number;
   private elapsedMs = 0;
-  private samplesTaken = 0;
+  private sampleCount = 0;
   private energy = 0;
   private clipped = 0;
 
@@ -26,26 +26,26 @@ export class PowerEnvelope {
   }
 
   /** Returns true when the sample completes a frame. */
-  add(sample: number, clippedShare: number): boolean {
+  add(sample: number, clippedRatio: number): boolean {
     this.energy += sample * sample;
-    this.clipped += clippedShare;
-    if (++this.samplesTaken < this.samplesPerMs) return false;
+    this.clipped += clippedRatio;
+    if (++this.sampleCount < this.samplesPerMs) return false;
 
-    const slot = this.elapsedMs++ % WINDOW_MS;
-    this.energyByMs[slot] = this.energy;
-    this.clippedByMs[slot] = this.clipped;
+    const index = this.elapsedMs++ % WINDOW_MS;
+    this.energyByMs[index] = this.energy;
+    this.clippedByMs[index] = this.clipped;
     this.energy = 0;
     this.clipped = 0;
-    this.samplesTaken -= this.samplesPerMs;
+    this.sampleCount -= this.samplesPerMs;
     return this.elapsedMs % FRAME_MS === 0;
   }
 
   /**
-   * Clipping flattens the top of a rise, which would make a gentle one look sudden. The share of
-   * samples that escape it goes on falling as the true amplitude grows, and so restores the shape.
+   * Clipping flattens the top of a rise, which would make a gentle one look sudden. The ratio of
+   * unclipped samples is inversely proportional to the true amplitude, so it restores the shape.
    */
-  power(): number {
-    const unclipped = Math.max(LEAST_UNCLIPPED_SHARE, 1 - this.windowedMean(this.clippedByMs));
+  getPower(): number {
+    const unclipped = Math.max(MIN_UNCLIPPED_RATIO, 1 - this.windowedMean(this.clippedByMs));
     return this.windowedMean(this.energyByMs) / (unclipped * unclipped);
   }
 

@@ -1,16 +1,16 @@
 import type { JudgedAttempt } from '@/types/onset';
 
-import { FRAME_MS, framesIn } from './units';
+import { FRAME_MS, msToFrames } from './units';
 
 /** The peak is the envelope's highest point in this long a span. */
-export const SPAN_FRAMES = framesIn(400);
+export const SPAN_FRAMES = msToFrames(400);
 export const RISE_START_SHARE = 0.1;
 const RISE_END_SHARE = 0.9;
 const GENTLE_FROM_MS = 120;
 /** Room for a long "h" before the voice. */
-const LOOK_BACK_FRAMES = framesIn(2000);
-const CURVE_FRAMES = framesIn(500);
-const LEAST_CURVE_LEAD_FRAMES = framesIn(50);
+const LOOK_BACK_FRAMES = msToFrames(2000);
+const CURVE_FRAMES = msToFrames(500);
+const LEAST_CURVE_LEAD_FRAMES = msToFrames(50);
 
 /** The amplitude above the noise floor at a frame. */
 export type Envelope = (frame: number) => number;

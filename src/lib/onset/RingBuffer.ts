@@ -1,5 +1,5 @@
 /** The latest values of an endless series, each known by its place in the whole series. */
-export class History {
+export class RingBuffer {
   length = 0;
   private readonly values: Float64Array;
 

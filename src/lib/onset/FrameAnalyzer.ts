@@ -1,25 +1,25 @@
 import { Butterworth } from './Butterworth';
-import { DropoutEdges } from './DropoutEdges';
-import { History } from './History';
+import { DropoutDetector } from './DropoutDetector';
+import { RingBuffer } from './RingBuffer';
 import { PowerEnvelope } from './PowerEnvelope';
-import { framesIn } from './units';
-import { Voicing } from './Voicing';
+import { msToFrames } from './units';
+import { PitchDetector } from './PitchDetector';
 
 const WORKING_RATE = 16000;
 const HIGH_PASS_HZ = 80;
 const CLIPPING_LEVEL = 0.985;
-const MEMORY_FRAMES = framesIn(3000);
+const MEMORY_FRAMES = msToFrames(3000);
 
 type FrameListener = (power: number, dropoutEdge: number) => void;
 
 /** Turns the microphone's samples into frames, and keeps the last few seconds of those. */
-export class HeardSound {
-  readonly power = new History(MEMORY_FRAMES);
+export class FrameAnalyzer {
+  readonly power = new RingBuffer(MEMORY_FRAMES);
   /** The power at the edge of a dropout, in the frames that hold one. */
-  readonly dropoutEdges = new History(MEMORY_FRAMES);
-  readonly voicing: Voicing;
+  readonly dropoutEdges = new RingBuffer(MEMORY_FRAMES);
+  readonly voicing: PitchDetector;
   private readonly decimation: number;
-  private readonly dropouts: DropoutEdges;
+  private readonly dropouts: DropoutDetector;
   private readonly highPass: Butterworth;
   private readonly lowPass: Butterworth;
   private readonly envelope: PowerEnvelope;
@@ -30,11 +30,11 @@ export class HeardSound {
   constructor(sampleRate: number, lowPassHz: number) {
     this.decimation = Math.max(1, Math.round(sampleRate / WORKING_RATE));
     const rate = sampleRate / this.decimation;
-    this.dropouts = new DropoutEdges(rate);
+    this.dropouts = new DropoutDetector(rate);
     this.highPass = new Butterworth('high-pass', HIGH_PASS_HZ, rate);
     this.lowPass = new Butterworth('low-pass', lowPassHz, rate);
     this.envelope = new PowerEnvelope(rate);
-    this.voicing = new Voicing(rate);
+    this.voicing = new PitchDetector(rate);
   }
 
   /** Decimates by a plain mean, whose nulls fall on just what would fold into the voice's band. */
@@ -58,14 +58,14 @@ export class HeardSound {
     this.clipped = clipped;
   }
 
-  private add(sample: number, clippedShare: number, onFrame: FrameListener): void {
+  private add(sample: number, clippedRatio: number, onFrame: FrameListener): void {
     this.dropouts.add(sample);
     const filtered = this.lowPass.filter(this.highPass.filter(sample));
     this.voicing.add(filtered);
-    if (!this.envelope.add(filtered, clippedShare)) return;
+    if (!this.envelope.add(filtered, clippedRatio)) return;
 
-    const power = this.envelope.power();
-    const dropoutEdge = this.dropouts.take();
+    const power = this.envelope.getPower();
+    const dropoutEdge = this.dropouts.takeEdgePower();
     this.power.push(power);
     this.dropoutEdges.push(dropoutEdge);
     onFrame(power, dropoutEdge);

@@ -1,4 +1,4 @@
-import { History } from './History';
+import { RingBuffer } from './RingBuffer';
 import { ENVELOPE_LAG_FRAMES } from './PowerEnvelope';
 import { FRAME_MS } from './units';
 
@@ -14,8 +14,8 @@ const PITCHED_STEPS_IN_ROW = 4;
 const MEMORY_MS = 1000;
 
 /** Keeps the last second of sound, to tell on request whether part of it had a pitch. */
-export class Voicing {
-  private readonly samples: History;
+export class PitchDetector {
+  private readonly samples: RingBuffer;
   private readonly decimation: number;
   private readonly samplesPerMs: number;
   private sum = 0;
@@ -24,7 +24,7 @@ export class Voicing {
   constructor(sampleRate: number) {
     this.decimation = Math.max(1, Math.floor(sampleRate / PITCH_RATE));
     this.samplesPerMs = sampleRate / this.decimation / 1000;
-    this.samples = new History(this.samplesIn(MEMORY_MS));
+    this.samples = new RingBuffer(this.samplesIn(MEMORY_MS));
   }
 
   add(sample: number): void {
