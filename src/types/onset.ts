@@ -13,5 +13,7 @@ export interface JudgedAttempt {
   replacesPrevious?: true;
 }
 
-/** The rest are not counted: a faint voice, a noisy room, or an overloaded microphone. */
-export type OnsetOutcome = JudgedAttempt | { verdict: 'quiet' | 'noisy' | 'loud' };
+/** Why a sound is not counted: a faint voice, a noisy room, or an overloaded microphone. */
+export type OnsetFault = 'quiet' | 'noisy' | 'loud';
+
+export type OnsetOutcome = JudgedAttempt | { verdict: OnsetFault };

@@ -1,5 +1,10 @@
+import { dbToPower } from './units';
+
 const MIN_DROPOUT_MS = 5;
 const EDGE_MS = 1;
+
+/** An edge above this ratio of a sound's power means that the dropout truncated the sound. */
+export const MIN_EDGE_RATIO = dbToPower(-20);
 
 /**
  * Measures the power on either side of a run of exact zeros. A high value means that the input

@@ -1,37 +1,35 @@
-import { RingBuffer } from './RingBuffer';
-import { msToFrames, MIN_POWER, dbToPower } from './units';
+import { MIN_EDGE_RATIO } from './DropoutDetector';
+import type { RingBuffer } from './RingBuffer';
+import { dbToPower, msToFrames } from './units';
 
-const STRETCH_FRAMES = msToFrames(200);
-const STEP_FRAMES = msToFrames(50);
-const MEMORY_FRAMES = msToFrames(5000);
+const WINDOW_FRAMES = msToFrames(200);
+const HOP_FRAMES = msToFrames(50);
+const HISTORY_FRAMES = msToFrames(10000);
+const MIN_FLOOR_POWER = dbToPower(-100);
+const SOUND_TO_FLOOR_RATIO = dbToPower(6);
 
-/** Power this many times the floor is a sound, and no longer the room. */
-export const SOUND_OVER_FLOOR = dbToPower(6);
-
-/** The room's own power: the quietest 200 ms of the last 5 s. */
+/** The background power: the quietest 200 ms of the last 10 s. */
 export class NoiseFloor {
-  /** Infinite at first, since nothing stands out from a room that has not been heard. */
+  /** Infinite until the first window is complete, so that no frame counts as a sound. */
   power = Infinity;
-  private frames = new RingBuffer(STRETCH_FRAMES);
-  private readonly stretches = new Float64Array(MEMORY_FRAMES / STEP_FRAMES).fill(Infinity);
+  private readonly windowPowers = new Float64Array(HISTORY_FRAMES / HOP_FRAMES).fill(Infinity);
 
-  get isKnown(): boolean {
-    return this.frames.length >= STRETCH_FRAMES;
+  /** A frame above this power holds a sound. */
+  get soundThreshold(): number {
+    return this.power * SOUND_TO_FLOOR_RATIO;
   }
 
-  add(framePower: number): void {
-    this.frames.push(framePower);
-    const heard = this.frames.length;
-    if (!this.isKnown || heard % STEP_FRAMES !== 0) return;
+  /** Call once for each frame, after appending it to both buffers. */
+  update(powers: RingBuffer, edgePowers: RingBuffer): void {
+    const first = powers.lastIndex - WINDOW_FRAMES + 1;
+    if (first < 0 || first % HOP_FRAMES !== 0) return;
 
-    const slot = (heard / STEP_FRAMES) % this.stretches.length;
-    this.stretches[slot] = this.frames.mean(heard - STRETCH_FRAMES, heard);
-    this.power = Math.max(MIN_POWER, Math.min(...this.stretches));
-  }
+    const windowPower = powers.getMean(first, powers.lastIndex);
+    // The zeros of a dropout are not the background, so discard the windows that held them.
+    const edgePower = edgePowers.getMax(first - HOP_FRAMES, first - 1);
+    if (edgePower > windowPower * MIN_EDGE_RATIO) this.windowPowers.fill(Infinity);
 
-  /** Learns the room afresh. The present value stands until it has. */
-  relearn(): void {
-    this.frames = new RingBuffer(STRETCH_FRAMES);
-    this.stretches.fill(Infinity);
+    this.windowPowers[(first / HOP_FRAMES) % this.windowPowers.length] = windowPower;
+    this.power = Math.max(MIN_FLOOR_POWER, Math.min(...this.windowPowers));
   }
 }

@@ -1,6 +1,6 @@
-/** The latest values of an endless series, each known by its place in the whole series. */
+/** The latest values of a non-negative series, indexed from its start. Ranges are inclusive. */
 export class RingBuffer {
-  length = 0;
+  lastIndex = -1;
   private readonly values: Float64Array;
 
   constructor(capacity: number) {
@@ -8,24 +8,24 @@ export class RingBuffer {
   }
 
   push(value: number): void {
-    this.values[this.length++ % this.values.length] = value;
+    this.values[++this.lastIndex % this.values.length] = value;
   }
 
-  /** 0 for a value that is forgotten or still to come. */
+  /** Returns 0 if `index` is overwritten or not yet written. */
   at(index: number): number {
-    const isKept = index < this.length && index >= this.length - this.values.length;
-    return isKept ? (this.values[index % this.values.length] ?? 0) : 0;
+    const isStored = index <= this.lastIndex && index > this.lastIndex - this.values.length;
+    return isStored ? (this.values[index % this.values.length] ?? 0) : 0;
   }
 
-  slice(from: number, to: number): Float64Array {
-    const copy = new Float64Array(Math.max(0, to - from));
-    for (let index = from; index < to; index++) copy[index - from] = this.at(index);
-    return copy;
-  }
-
-  mean(from: number, to: number): number {
+  getMean(first: number, last: number): number {
     let sum = 0;
-    for (let index = from; index < to; index++) sum += this.at(index);
-    return sum / (to - from);
+    for (let index = first; index <= last; index++) sum += this.at(index);
+    return sum / (last - first + 1);
+  }
+
+  getMax(first: number, last: number): number {
+    let max = 0;
+    for (let index = first; index <= last; index++) max = Math.max(max, this.at(index));
+    return max;
   }
 }
