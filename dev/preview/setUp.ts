@@ -8,7 +8,7 @@ import { logIsEmpty, seedLog, seedUnlock } from '../seed';
 import { createStandIns } from '../standIns';
 import { browserHardware, hasMicrophone } from './browserHardware';
 import { rememberInstall } from './install';
-import { polyfillFocusedInput } from './polyfillFocusedInput';
+import { polyfillFocusApis } from './polyfillFocusApis';
 import { takeQuery } from './query';
 import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
@@ -26,7 +26,7 @@ export async function setUpPreview() {
   });
   rememberInstall(phone);
   suppressClickAfterDrag();
-  polyfillFocusedInput();
+  polyfillFocusApis();
   addEventListener('keyup', ({ key }) => key === 'Escape' && phone.backPresses.emit());
   document.addEventListener('visibilitychange', () =>
     phone.setState({ appLifecycle: document.hidden ? 'background' : 'active' }),

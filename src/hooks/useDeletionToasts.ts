@@ -1,4 +1,5 @@
-import { capitalize, formatCount } from '@/lib/format';
+import { formatCount } from '@/lib/format';
+import { capitalize } from '@/lib/text/characters';
 
 import { useStores } from './useStores';
 

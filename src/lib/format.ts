@@ -13,8 +13,8 @@ export function formatExactDuration(seconds: number): string {
 }
 
 export function formatTimer(seconds: number): string {
-  const twoDigits = (value: number) => String(value).padStart(2, '0');
-  return `${twoDigits(Math.floor(seconds / 60))}:${twoDigits(seconds % 60)}`;
+  const padTwoDigits = (value: number) => String(value).padStart(2, '0');
+  return `${padTwoDigits(Math.floor(seconds / 60))}:${padTwoDigits(seconds % 60)}`;
 }
 
 export function pluralizeNoun(count: number, singular: string): string {
@@ -47,8 +47,6 @@ export function formatTotalDuration(seconds: number): string {
   if (hours === 0) return formatRoundedDuration(seconds);
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
-
-export const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** Joins the non-empty parts with a middle dot. */
 export function joinDetails(parts: (string | false | undefined)[]): string {

@@ -27,7 +27,7 @@ function LicenceRow({ licence, text, packages }: (typeof PLATFORM_LICENCES)[numb
 
 export function AboutScreen() {
   return (
-    <ScreenContainer bottomless>
+    <ScreenContainer omitsBottomInset>
       <TopBar title="About" />
       <ScrollPage>
         <View style={styles.mark}>

@@ -34,7 +34,7 @@ export function CalibrationScreen() {
   } as const;
 
   return (
-    <ScreenContainer bloom="middle">
+    <ScreenContainer glow="middle">
       <TopBar title="Calibration">
         {step.name === 'measured' && (
           <RoundButton label="Begin again" icon="refresh" onPress={tool.reset} />

@@ -40,7 +40,7 @@ function DafView({ params }: { params: VisitParams | undefined }) {
   const closeSheet = () => setOpenSheet(null);
 
   return (
-    <ScreenContainer bloom="middle">
+    <ScreenContainer glow="middle">
       <TopBar title="DAF">
         <HelpButton topic="daf" />
       </TopBar>

@@ -5,7 +5,7 @@ import { ScreenContainer, EmptyView, ScrollPage } from '@/components/ui';
 /** The broken screens have unmounted by now, which closed the audio and saved the session. */
 export function ErrorScreen({ resetErrorBoundary }: FallbackProps) {
   return (
-    <ScreenContainer bloom="middle" bottomless>
+    <ScreenContainer glow="middle" omitsBottomInset>
       <ScrollPage>
         <EmptyView
           icon="leaf"

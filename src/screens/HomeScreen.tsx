@@ -23,7 +23,7 @@ export function HomeScreen() {
   const gap = isTablet ? gutter : GAP.large;
 
   return (
-    <ScreenContainer bottomless>
+    <ScreenContainer omitsBottomInset>
       <ScrollPage>
         <View style={[styles.page, isLandscape && styles.sideBySide]}>
           <View style={[{ gap }, isLandscape && styles.overview]}>

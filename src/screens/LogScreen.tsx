@@ -53,7 +53,7 @@ export function LogScreen() {
   );
 
   return (
-    <ScreenContainer bottomless>
+    <ScreenContainer omitsBottomInset>
       <View style={styles.panes}>
         {isWide && (
           <ScrollView style={styles.pane} contentContainerStyle={padding}>

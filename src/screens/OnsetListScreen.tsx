@@ -6,7 +6,7 @@ import { STAGES } from '@/content/catalogue';
 
 export function OnsetListScreen() {
   return (
-    <ScreenContainer accent="onset" bottomless>
+    <ScreenContainer accent="onset" omitsBottomInset>
       <TopBar title="Easy onset">
         <HelpButton topic="onset" />
       </TopBar>

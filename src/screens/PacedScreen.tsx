@@ -13,7 +13,7 @@ function PacedVisit({ params }: { params: VisitParams | undefined }) {
   const setId = useVisitSetting(settings, 'pacedSetId').value;
   const selectedSet = useContent((content) => content.findSet(setId));
   const isLoaded = useContent((content) => content.isLoaded);
-  if (setId && !selectedSet && !isLoaded) return <ScreenContainer accent="paced" bloom="middle" />;
+  if (setId && !selectedSet && !isLoaded) return <ScreenContainer accent="paced" glow="middle" />;
 
   const set =
     selectedSet && isContentAvailable(selectedSet, isUnlocked) ? selectedSet : getDefaultSet();

@@ -21,7 +21,7 @@ export function ReadListScreen() {
   const halfGutter = { paddingHorizontal: paddingHorizontal / 2 };
 
   return (
-    <ScreenContainer accent="read" bottomless>
+    <ScreenContainer accent="read" omitsBottomInset>
       <TopBar title="Read aloud">
         <HelpButton topic="read" />
       </TopBar>

@@ -25,7 +25,7 @@ export function SettingsScreen() {
   const pagePadding = usePagePadding();
   const { scrollViewRef, contentRef, scrollIntoView } = useScrollIntoView();
   return (
-    <ScreenContainer bottomless>
+    <ScreenContainer omitsBottomInset>
       <ScrollView ref={scrollViewRef}>
         <View ref={contentRef} style={pagePadding}>
           <View style={styles.heading}>

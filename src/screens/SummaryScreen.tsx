@@ -59,7 +59,7 @@ export function SummaryScreen() {
   const sessionsWithNotes = summary?.sessions.filter(({ note }) => note) ?? [];
 
   return (
-    <ScreenContainer bottomless>
+    <ScreenContainer omitsBottomInset>
       <TopBar title="Summary" />
       <FlashList
         data={sessionsWithNotes}

@@ -41,7 +41,7 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>) {
   }
 
   return (
-    <ScreenContainer bloom="middle">
+    <ScreenContainer glow="middle">
       <TopBar>
         <RoundButton label="Close" icon="close" onPress={navigation.goBack} />
       </TopBar>

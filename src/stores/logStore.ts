@@ -16,6 +16,7 @@ interface LogState {
   /** Newest first. */
   sessions: Session[];
   today: string;
+  is24Hour: boolean;
   /** True once the whole log has been read. A part of it would give wrong totals. */
   isLoaded: boolean;
   overview: LogOverview | null;
@@ -33,6 +34,7 @@ export function createLogStore(
   const store = createStore<LogState>(() => ({
     sessions: [],
     today: getToday(clock),
+    is24Hour: clock.uses24HourClock(),
     isLoaded: false,
     overview: null,
     readError: null,
@@ -43,7 +45,7 @@ export function createLogStore(
   function publishSessions(sessions: Session[], isLoaded = getState().isLoaded) {
     const today = getToday(clock);
     const overview = isLoaded ? buildOverview(sessions, today) : null;
-    setState({ sessions, today, isLoaded, overview });
+    setState({ sessions, today, is24Hour: clock.uses24HourClock(), isLoaded, overview });
     if (!overview) return;
     const { streakDays, todayMinutes, lastPracticeDate } = overview;
     // After a failed write the widget keeps its last values, until the next one.

@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/src/jestUtils';
 
 import { QUESTION_DECKS } from '@/content/catalogue';
 
@@ -110,6 +112,25 @@ test('Level changes the gain and is stored', async () => {
   await performAction(screen.getByLabelText('Level'), 'increment');
   expect(app.getOutputConfig().gainDb).toBe(1);
   expect(mockStorage.data('settings').dafLevelDb).toBe(1);
+});
+
+test('a quick swipe on Level’s track is ignored, even after a drag of its thumb', async () => {
+  const app = await launch('daf');
+  await press('Start');
+  fireEvent(screen.getByLabelText('Level'), 'layout', { nativeEvent: { layout: { width: 388 } } });
+  await advanceTime();
+  const dragLevel = (fromX, toX) =>
+    app.runInAct(() =>
+      fireGestureHandler(getByGestureTestId('slider-Level'), [
+        { state: State.BEGAN, x: fromX },
+        { state: State.ACTIVE, x: fromX },
+        { x: toX },
+        { state: State.END, x: toX },
+      ]),
+    );
+  await dragLevel(134, 164);
+  await dragLevel(340, 374);
+  expect(app.getOutputConfig().gainDb).toBe(3);
 });
 
 describe('pitch shift', () => {

@@ -119,10 +119,10 @@ test('a listed key that reads as null is not written over', async () => {
 test('a setting changed while storage is down joins the stored ones later', async () => {
   mockStorage.values.set('settings', encodeValue({ readWpm: 90 }));
   mockStorage.failsAt = () => true;
-  const { settings } = await loadStores();
+  const { settings, storageRecovery } = await loadStores();
   expect(await settings.change({ dafDelayMs: 100 })).toBe(false);
   mockStorage.clearFailures();
-  await settings.retry();
+  await storageRecovery.retryAll();
   expect(mockStorage.data('settings')).toMatchObject({ readWpm: 90, dafDelayMs: 100 });
   expect(settings.getState()).toEqual({
     value: mockStorage.data('settings'),
@@ -133,11 +133,11 @@ test('a setting changed while storage is down joins the stored ones later', asyn
 test('an unreadable install marker withdraws no purchase', async () => {
   const stored = encodeValue({ unlocked: true }, 'first-install');
   mockStorage.values.set('entitlement', stored);
-  const { entitlement } = await loadStores(({ installMarker }) =>
+  const { entitlement, storageRecovery } = await loadStores(({ installMarker }) =>
     jest.spyOn(installMarker, 'getInstallId').mockRejectedValueOnce().mockRejectedValueOnce(),
   );
   expect(entitlement.getState().readError).toBe('unreadable');
-  await entitlement.retry();
+  await storageRecovery.retryAll();
   expect(entitlement.getState().value.unlocked).toBe(true);
 });
 

@@ -4,7 +4,7 @@ import { useRootNavigation } from '@/hooks/useRootNavigation';
 export function Missing({ what }: { what: 'exercise' | 'text' | 'page' }) {
   const navigation = useRootNavigation();
   return (
-    <ScreenContainer bloom="middle" bottomless>
+    <ScreenContainer glow="middle" omitsBottomInset>
       <ScrollPage>
         <EmptyView
           icon="compass"

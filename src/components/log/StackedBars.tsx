@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import Svg, { ClipPath, Defs, G, Rect } from 'react-native-svg';
+import Svg, { ClipPath, Defs, Rect } from 'react-native-svg';
 
 import { TOOL_ORDER, TOOLS } from '@/components/practice/tools';
 import { useFrame } from '@/hooks/useFrame';
@@ -62,6 +62,8 @@ export function StackedBars({ periods, height }: { periods: PeriodTotal[]; heigh
           key={`${index}:${tool}`}
           {...bar}
           y={y}
+          // Not on a group: iOS would resolve its children's percentages against the clip's bounds.
+          clipPath={`url(#${clipId})`}
           height={visibleHeight}
           fill={tint(palette[tool], 0.75)}
         />
@@ -84,7 +86,7 @@ export function StackedBars({ periods, height }: { periods: PeriodTotal[]; heigh
           ))}
         </ClipPath>
       </Defs>
-      <G clipPath={`url(#${clipId})`}>{periods.flatMap(renderSegments)}</G>
+      {periods.flatMap(renderSegments)}
     </Svg>
   );
 }

@@ -1,21 +1,30 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, RoundButton, Row } from '@/components/ui';
 import { useWeek } from '@/hooks/log/useWeek';
-import { useLog } from '@/hooks/useStores';
+import { useLog, useStores } from '@/hooks/useStores';
 import { formatDateInYear, formatLocalDate } from '@/lib/log/days';
 
 import { WeekChart } from './WeekChart';
 
 /** The weekly chart, with arrows that reach back to the first session. */
 export function WeekBrowser() {
+  const { announcements } = useStores();
   const [weeksAgo, setWeeksAgo] = useState(0);
   const { firstDate, lastDate, totalSec, days } = useWeek(weeksAgo);
   const today = useLog((log) => log.today);
   const isLoaded = useLog((log) => log.isLoaded);
   const oldestDate = useLog(({ sessions }) => sessions.at(-1)?.localDate) ?? today;
   const dateRange = `${formatLocalDate(firstDate, 'd MMM')} – ${formatDateInYear(lastDate, 'd MMM', today)}`;
+  const title = weeksAgo === 0 ? 'Last 7 days' : dateRange;
+  const total = `${Math.floor(totalSec / 60)} min`;
+
+  const announcedWeeksAgo = useRef(weeksAgo);
+  useEffect(() => {
+    if (weeksAgo !== announcedWeeksAgo.current) announcements.announce(`${title}, ${total}`);
+    announcedWeeksAgo.current = weeksAgo;
+  }, [announcements, weeksAgo, title, total]);
 
   return (
     <View>
@@ -26,12 +35,12 @@ export function WeekBrowser() {
           disabled={oldestDate >= firstDate}
           onPress={() => setWeeksAgo(weeksAgo + 1)}
         />
-        <View accessible aria-live="polite" style={styles.caption}>
+        <View accessible style={styles.caption}>
           <AppText variant="strong" centred>
-            {weeksAgo === 0 ? 'Last 7 days' : dateRange}
+            {title}
           </AppText>
           <AppText variant="small" tone="soft" centred>
-            {isLoaded ? `${Math.floor(totalSec / 60)} min` : ' '}
+            {isLoaded ? total : ' '}
           </AppText>
         </View>
         <RoundButton

@@ -53,7 +53,7 @@ export function ExerciseView({ exercise, onFinish }: { exercise: OnsetContent; o
   const resultSlots = { stage: <ExerciseResult tool={tool} exerciseId={exercise.id} /> };
 
   return (
-    <ScreenContainer accent="onset" bloom="middle">
+    <ScreenContainer accent="onset" glow="middle">
       <TopBar title={exercise.title}>
         <HelpButton topic="onset" />
       </TopBar>

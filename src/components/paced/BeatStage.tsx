@@ -1,9 +1,9 @@
+import { useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Orb, RoundButton, Row } from '@/components/ui';
 import { useBeatPulse } from '@/hooks/practice/useBeatPulse';
-import { useIsScreenReaderOn } from '@/hooks/useIsScreenReaderOn';
 import { useVisitSetting } from '@/hooks/useStores';
 import type { PacerPractice } from '@/stores/practice/pacerPractice';
 import { COLUMN_WIDTH, GAP } from '@/theme';
@@ -29,7 +29,7 @@ function TapCircle({ practice }: { practice: PacerPractice }) {
   const pulseProgress = useBeatPulse(pacer);
   const tapRate = useStore(pacer, (state) => state.tapRate);
   const isPaused = useStore(session, ({ phase }) => phase === 'paused');
-  const isScreenReaderOn = useIsScreenReaderOn();
+  const hasPressedIn = useRef(false);
   const face =
     tapRate === null ? { value: 'Tap', unit: 'here' } : { value: String(tapRate), unit: 'SPM' };
 
@@ -38,8 +38,17 @@ function TapCircle({ practice }: { practice: PacerPractice }) {
     pacer.tap();
   }
 
-  // A beat is the touch-down, which a screen reader's activation does not send.
-  const tapHandler = isScreenReaderOn ? { onPress: handleTap } : { onPressIn: handleTap };
+  function handlePressIn() {
+    hasPressedIn.current = true;
+    void handleTap();
+  }
+
+  // A beat is the touch-down, which a screen reader or a switch does not send.
+  function handlePress() {
+    if (!hasPressedIn.current) void handleTap();
+    hasPressedIn.current = false;
+  }
+
   return (
     <Pressable
       role="button"
@@ -48,7 +57,8 @@ function TapCircle({ practice }: { practice: PacerPractice }) {
       disabled={isPaused}
       android_disableSound
       style={styles.circle}
-      {...tapHandler}
+      onPressIn={handlePressIn}
+      onPress={handlePress}
     >
       <Orb face={face} pulseProgress={pulseProgress} />
     </Pressable>

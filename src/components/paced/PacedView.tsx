@@ -47,7 +47,7 @@ export function PacedView({ set, settings, startsWithDaf }: Props) {
   useLayoutEffect(() => practice.loadSet(set), [practice, set]);
 
   return (
-    <ScreenContainer accent="paced" bloom="middle">
+    <ScreenContainer accent="paced" glow="middle">
       <TopBar title="Paced speech">
         <HelpButton topic="paced" />
       </TopBar>

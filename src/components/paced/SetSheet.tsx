@@ -13,7 +13,7 @@ import {
 import { useLastPractised } from '@/hooks/log/useLastPractised';
 import { useOwnTexts, useUnlocked } from '@/hooks/useStores';
 import { isContentAvailable } from '@/lib/access';
-import { capitalize } from '@/lib/format';
+import { capitalize } from '@/lib/text/characters';
 import type { VisitSettings } from '@/stores/practice/visitSettings';
 
 /** The rest are reached through My texts. */

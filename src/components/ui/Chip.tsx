@@ -13,11 +13,11 @@ interface Props {
   selected: boolean;
   onPress(): void;
   disabled?: boolean;
-  /** Keeps to its text, shares its row equally, or takes a share of what the texts leave. */
-  fit?: 'hug' | 'even' | 'fill';
+  /** Width: that of its text, an equal part of the row, or its text plus a part of the free space. */
+  fit?: 'content' | 'even' | 'fill';
 }
 
-export function Chip({ text, label, selected, fit = 'hug', ...rest }: Props) {
+export function Chip({ text, label, selected, fit = 'content', ...rest }: Props) {
   const surface = useSurface(selected ? 'accent' : undefined);
   return (
     <AppPressable
@@ -42,6 +42,6 @@ export function Chip({ text, label, selected, fit = 'hug', ...rest }: Props) {
 const styles = StyleSheet.create({
   chip: { borderRadius: CORNER.pill, alignItems: 'center', justifyContent: 'center' },
   even: { flex: 1 },
-  hug: { paddingHorizontal: GAP.medium },
+  content: { paddingHorizontal: GAP.medium },
   fill: { flexGrow: 1, paddingHorizontal: GAP.tight },
 });

@@ -16,7 +16,7 @@ interface Props {
   action: { label: string; onPress(): void };
 }
 
-/** Stands where there is nothing to show, and offers the way on. */
+/** An empty or error state, with one action. */
 export function EmptyView({ icon, title, detail, action }: Props) {
   const { isCompact } = useFrame();
   return (

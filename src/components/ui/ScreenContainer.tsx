@@ -6,21 +6,26 @@ import { AccentContext, type Hue, usePalette } from '@/theme';
 
 import { Glow } from './Glow';
 
-const BLOOM_SHAPES = {
+const GLOW_SHAPES = {
   top: { cx: 55, cy: 0, rx: 85, ry: 45 },
   middle: { cx: 50, cy: 34, rx: 105, ry: 52 },
 };
 
 interface Props {
   accent?: Hue;
-  bloom?: keyof typeof BLOOM_SHAPES;
-  /** Omits the bottom inset, for content that scrolls under the home bar and pads itself. */
-  bottomless?: boolean;
+  glow?: keyof typeof GLOW_SHAPES;
+  /** For content that scrolls under the home bar and pads itself. */
+  omitsBottomInset?: boolean;
   children?: ReactNode;
 }
 
 /** The root of every screen: its background, its accent colour and the safe area. */
-export function ScreenContainer({ accent = 'daf', bloom = 'top', bottomless, children }: Props) {
+export function ScreenContainer({
+  accent = 'daf',
+  glow = 'top',
+  omitsBottomInset,
+  children,
+}: Props) {
   const palette = usePalette();
   // The native SafeAreaView renders its first frame with zero insets.
   const insets = useSafeAreaInsets();
@@ -28,7 +33,7 @@ export function ScreenContainer({ accent = 'daf', bloom = 'top', bottomless, chi
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: bottomless ? 0 : insets.bottom,
+    paddingBottom: omitsBottomInset ? 0 : insets.bottom,
   };
 
   return (
@@ -37,7 +42,7 @@ export function ScreenContainer({ accent = 'daf', bloom = 'top', bottomless, chi
         <Glow
           colour={palette[accent]}
           strength={palette.isDark ? 0.24 : 0.15}
-          shape={BLOOM_SHAPES[bloom]}
+          shape={GLOW_SHAPES[glow]}
         />
         <View style={[styles.fill, safeArea]}>{children}</View>
       </View>

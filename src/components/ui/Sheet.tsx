@@ -3,18 +3,15 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetModal,
-  BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, use } from 'react';
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFrame } from '@/hooks/useFrame';
 import { AccentContext, COLUMN_WIDTH, CORNER, GAP, usePalette } from '@/theme';
 
-import { AppText } from './AppText';
-import { RoundButton } from './RoundButton';
-import { Row } from './Row';
+import { SheetContent, type SheetProps } from './SheetContent';
 import { useSheetPresentation } from './useSheetPresentation';
 
 const MAX_WIDTH = COLUMN_WIDTH + 2 * GAP.page;
@@ -36,19 +33,12 @@ function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps) {
   );
 }
 
-interface Props {
-  title: string;
-  onClose(): void;
-  /** Rendered in `SheetHost`, outside the screen's contexts except for its accent. */
-  children: ReactNode;
-}
-
 /** A modal bottom sheet that is open for as long as it is mounted. */
-export function Sheet({ title, onClose, children }: Props) {
+export function Sheet(props: SheetProps) {
   const insets = useSafeAreaInsets();
   const { width } = useFrame();
   const accent = use(AccentContext);
-  const { modalRef, handleDismiss } = useSheetPresentation(onClose);
+  const { modalRef, handleDismiss } = useSheetPresentation(props.onClose);
 
   return (
     <BottomSheetModal
@@ -68,37 +58,13 @@ export function Sheet({ title, onClose, children }: Props) {
       accessibilityRole="none"
       accessibilityLabel={null}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-label={title}
-          // Fabric would flatten this view, and drop its escape handler.
-          collapsable={false}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + GAP.page }]}
-        >
-          <AccentContext value={accent}>
-            <Row spread>
-              <AppText
-                variant="heading"
-                role="heading"
-                maxFontSizeMultiplier={1.4}
-                style={styles.title}
-              >
-                {title}
-              </AppText>
-              <RoundButton label="Close" icon="close" dismisses onPress={onClose} />
-            </Row>
-            {children}
-          </AccentContext>
-        </View>
-      </BottomSheetScrollView>
+      <AccentContext value={accent}>
+        <SheetContent {...props} />
+      </AccentContext>
     </BottomSheetModal>
   );
 }
 
 const styles = StyleSheet.create({
   background: { borderTopLeftRadius: CORNER.large, borderTopRightRadius: CORNER.large },
-  content: { padding: GAP.page, gap: GAP.medium },
-  title: { flex: 1 },
 });

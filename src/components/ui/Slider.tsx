@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { createStore } from 'zustand';
 
 import { clamp, type Range } from '@/lib/ranges';
 import { CORNER, TARGET, tint, usePalette, useTone } from '@/theme';
@@ -36,17 +37,22 @@ export function Slider({
   const palette = usePalette();
   const accent = useTone();
   const [trackWidth, setTrackWidth] = useState(1);
-  /** The touch's distance from the thumb's centre at touch-down, or null if it missed the thumb. */
-  const [grabOffsetX, setGrabOffsetX] = useState<number | null>(null);
+  // Not React state, since a drag's first update can arrive before the next render.
+  const [grab] = useState(() => createStore(() => ({ isOnThumb: false, offsetX: 0 })));
   const span = range.max - range.min;
   const ratio = span > 0 ? (value - range.min) / span : 0;
   const position = `${100 * ratio}%` as const;
-  const acceptsDrag = !thumbOnly || grabOffsetX !== null;
 
   function getValueAt(x: number): number {
     const increment = resolution ?? range.step;
     const exactValue = range.min + (span * (x - THUMB_SIZE / 2)) / trackWidth;
     return clamp(Math.round(exactValue / increment) * increment, range);
+  }
+
+  function reportDrag(x: number, listener: (value: number) => void) {
+    const { isOnThumb, offsetX } = grab.getState();
+    if (isOnThumb) listener(getValueAt(x - offsetX));
+    else if (!thumbOnly) listener(getValueAt(x));
   }
 
   function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
@@ -57,20 +63,16 @@ export function Slider({
 
   // Horizontal only, so that a scroll that starts here still scrolls.
   const panGesture = Gesture.Pan()
+    .withTestId(`slider-${label}`)
     .runOnJS(true)
     .enabled(span > 0)
     .activeOffsetX([-4, 4])
     .onBegin(({ x }) => {
       const offsetX = x - THUMB_SIZE / 2 - ratio * trackWidth;
-      setGrabOffsetX(Math.abs(offsetX) <= TARGET / 2 ? offsetX : null);
+      grab.setState({ isOnThumb: Math.abs(offsetX) <= TARGET / 2, offsetX });
     })
-    .onUpdate(({ x }) => {
-      const draggedValue = getValueAt(x - (grabOffsetX ?? 0));
-      if (acceptsDrag && draggedValue !== value) onDrag(draggedValue);
-    })
-    .onEnd(({ x }) => {
-      if (acceptsDrag) onChange(getValueAt(x - (grabOffsetX ?? 0)));
-    });
+    .onUpdate(({ x }) => reportDrag(x, onDrag))
+    .onEnd(({ x }) => reportDrag(x, onChange));
   const tapGesture = Gesture.Tap()
     .runOnJS(true)
     .enabled(span > 0 && !thumbOnly)

@@ -1,5 +1,6 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -21,7 +22,7 @@ const ICONS = {
   problem: { name: 'alert-circle', tone: 'warning' },
 } as const;
 
-/** The current toast, above the tab bar, the main action or a sheet. One that takes taps closes on a tap. */
+/** The current toast, clear of the tab bar, the main action, a sheet and the keyboard. */
 export function Toast() {
   const { appLifecycle } = useServices();
   const { toasts, announcements, sheets } = useStores();
@@ -30,6 +31,7 @@ export function Toast() {
   const insets = useSafeAreaInsets();
   const pendingToast = useStore(toasts, (state) => state.toast);
   const isOverSheet = useStore(sheets, (state) => state.openCount > 0);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const lifecycleState = useSyncExternalStore(appLifecycle.onChange, appLifecycle.current);
   // A toast raised in the background is shown on return.
   const toast = lifecycleState === 'background' ? null : pendingToast;
@@ -45,9 +47,10 @@ export function Toast() {
 
   if (!toast) return null;
   const { kind, text, detail, action } = toast;
-  const position = isOverSheet
-    ? { top: insets.top + GAP.small }
-    : { bottom: insets.bottom + TAB_BAR_HEIGHT + gutter + GAP.medium };
+  const position =
+    isOverSheet || isKeyboardVisible
+      ? { top: insets.top + GAP.small }
+      : { bottom: insets.bottom + TAB_BAR_HEIGHT + gutter + GAP.medium };
 
   function handleAction() {
     toasts.dismiss();

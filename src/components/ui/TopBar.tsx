@@ -12,7 +12,7 @@ import { AppText } from './AppText';
 interface Props {
   /** A modal has none, and no Back button either. */
   title?: string;
-  /** Round buttons for the far end. */
+  /** Trailing buttons. */
   children?: ReactNode;
 }
 

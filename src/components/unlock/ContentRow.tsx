@@ -4,7 +4,8 @@ import { AppText, Icon, ListRow } from '@/components/ui';
 import { useOpenContent } from '@/hooks/practice/useOpenContent';
 import { useUnlocked } from '@/hooks/useStores';
 import { isContentAvailable } from '@/lib/access';
-import { capitalize, joinDetails } from '@/lib/format';
+import { joinDetails } from '@/lib/format';
+import { capitalize } from '@/lib/text/characters';
 import type { ToolDestination } from '@/types/navigation';
 
 interface Props extends ComponentProps<typeof ListRow> {

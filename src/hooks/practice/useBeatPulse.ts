@@ -11,8 +11,10 @@ const CONTRACTION_RATIO = 0.4;
 const ATTACK_MS = 60;
 const RELEASE_MS = 260;
 
-const contract = (duration: number) => withTiming(0, { duration, easing: Easing.out(Easing.quad) });
-const expand = (duration: number) => withTiming(1, { duration, easing: Easing.in(Easing.quad) });
+const animateContraction = (duration: number) =>
+  withTiming(0, { duration, easing: Easing.out(Easing.quad) });
+const animateExpansion = (duration: number) =>
+  withTiming(1, { duration, easing: Easing.in(Easing.quad) });
 
 /** The beat circle's size, from 0 at rest to 1 on the beat. */
 export function useBeatPulse(pacer: PacerController) {
@@ -21,16 +23,21 @@ export function useBeatPulse(pacer: PacerController) {
 
   useSubscription(pacer.onBeat, ({ nextBeatMs }) => {
     if (nextBeatMs === null) {
-      pulseProgress.set(withSequence(expand(ATTACK_MS), contract(RELEASE_MS)));
+      pulseProgress.set(withSequence(animateExpansion(ATTACK_MS), animateContraction(RELEASE_MS)));
       return;
     }
     const remainingMs = nextBeatMs - performance.now();
     const contractionMs = remainingMs * CONTRACTION_RATIO;
-    pulseProgress.set(withSequence(contract(contractionMs), expand(remainingMs - contractionMs)));
+    pulseProgress.set(
+      withSequence(
+        animateContraction(contractionMs),
+        animateExpansion(remainingMs - contractionMs),
+      ),
+    );
   });
 
   useEffect(() => {
-    if (isRunning) return () => pulseProgress.set(contract(RELEASE_MS));
+    if (isRunning) return () => pulseProgress.set(animateContraction(RELEASE_MS));
   }, [isRunning, pulseProgress]);
 
   return pulseProgress;

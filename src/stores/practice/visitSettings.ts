@@ -21,6 +21,7 @@ export function createVisitSettings(
 
     /** Applies `value` without storing it, as during a slider drag. */
     overrideValue<Name extends keyof Settings>(name: Name, value: Settings[Name]) {
+      if (overrides[name] === value) return;
       overrides[name] = value;
       overrideChanges.emit();
     },

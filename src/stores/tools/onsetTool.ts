@@ -139,7 +139,6 @@ export function createOnsetTool(stores: Stores, exercise: OnsetContent) {
     ...store,
     session,
     stream,
-    hasOneVerdictPerAttempt,
     start,
     stop,
     startAttempt,
