@@ -63,7 +63,7 @@ const ONSET_GUIDE: Guide = [
   },
   {
     heading: 'What it cannot tell',
-    text: 'The meter hears loudness only and cannot feel tension. On single sounds and words, a silent block of over about 1.5 seconds counts as a new try. A very short word can read as too sudden, and a voice nearly as loud as yours can pass for you. If a start felt easy and the meter disagrees, trust what you felt.',
+    text: 'The meter hears loudness only and cannot feel tension. On single sounds and words, a silent block of over about 1.5 seconds counts as a new try. A very short word can read as too sudden, and a voice nearly as loud as yours can pass for you. In the first exercises, so can a loud breath in. If a start felt easy and the meter disagrees, trust what you felt.',
   },
 ];
 
