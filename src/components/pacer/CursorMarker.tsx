@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, type View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 import { CORNER, useTone } from '@/theme';
 
@@ -17,18 +17,21 @@ interface Props {
 export function CursorMarker({ variant, onMount }: Props) {
   const markerRef = useRef<View>(null);
   const accent = useTone();
-  const scale = useSharedValue(0.9);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const isAnimated = !useReducedMotion();
   const colourStyle =
     variant === 'fill' ? { backgroundColor: accent } : { borderColor: accent, borderWidth: 1.5 };
 
   const handleMount = useEffectEvent(() => {
-    scale.set(withTiming(1, { duration: 90 }));
     return markerRef.current ? onMount?.(markerRef.current) : undefined;
   });
   useEffect(() => handleMount(), []);
 
-  return <Animated.View ref={markerRef} style={[styles.marker, colourStyle, scaleStyle]} />;
+  return (
+    <Animated.View
+      ref={markerRef}
+      style={[styles.marker, colourStyle, isAnimated && animations.grow]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -39,5 +42,13 @@ const styles = StyleSheet.create({
     left: -3,
     right: -3,
     borderRadius: CORNER.small,
+  },
+});
+
+// Keyframes need no hook, which matters in a component that mounts on every beat.
+const animations = css.create({
+  grow: {
+    animationName: css.keyframes({ from: { transform: [{ scale: 0.9 }] } }),
+    animationDuration: 90,
   },
 });
