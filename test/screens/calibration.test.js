@@ -67,7 +67,7 @@ describe('measuring', () => {
     await press('Measure');
     for (const latencyMs of [60, 100, 140, 180, 220]) {
       await app.set({ latencyMs });
-      await advanceTime(600);
+      await advanceTime(670);
     }
     expect(screen.getByText('The readings did not agree')).toBeOnTheScreen();
   });
@@ -115,7 +115,7 @@ describe('one gesture is one action', () => {
   test('a press that began on Cancel does not act as Continue', async () => {
     const app = await launch('calibration');
     await press('Measure');
-    await advanceTime(2700);
+    await advanceTime(3000);
     fireEvent(button('Cancel'), 'pressIn');
     await advanceTime(1500);
     await tap(button('Continue'));

@@ -8,7 +8,7 @@ import type { InputBatch } from '@/types/audio';
 import type { AudioStore, StreamHandle } from './audioStore';
 
 /** The probe's lead-in, by the number of misses so far. One miss beyond the last entry fails. */
-const LEAD_IN_SEC = [0.04, 0.5, 1, 1];
+const LEAD_IN_SEC = [0.1, 0.5, 1, 1];
 const CAPTURE_TIMEOUT_MS = 5000;
 
 export type MeasurementFailure = ProbeMiss | 'scattered' | EngineFault;
