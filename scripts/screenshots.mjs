@@ -16,7 +16,7 @@ const MONTAGES = [
   {
     fileName: 'phone-light.png',
     pageOptions: { viewport: PHONE_VIEWPORT, colorScheme: 'light' },
-    sceneNames: ['calibration-measured', 'onset-list', 'read-list', 'log', 'settings'],
+    sceneNames: ['texts', 'text', 'log', 'log-entry', 'summary'],
   },
   {
     fileName: 'tablet.png',

@@ -182,3 +182,14 @@ test('a truncated own text keeps its title and the start of its body', async () 
   const { ownTexts } = await loadStores();
   expect(ownTexts.getState().texts).toEqual([{ ...text, body: 'One.\nTwo' }]);
 });
+
+test('deleting an own text removes its quarantined copy and no other text', async () => {
+  for (const id of ['a', 'ab']) {
+    const text = { id, updatedAt: '2027-01-01T00:00:00.000Z', title: 'Talk', body: 'One two.' };
+    mockStorage.values.set(`text/${id}`, encodeValue(text));
+  }
+  mockStorage.values.set('set-aside/text/a/copy', 'damaged');
+  const { ownTexts } = await loadStores();
+  await ownTexts.removeText('a');
+  expect([...mockStorage.values.keys()]).toEqual(['text/ab']);
+});

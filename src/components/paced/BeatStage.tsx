@@ -2,7 +2,8 @@ import { useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Orb, RoundButton, Row } from '@/components/ui';
+import { SentenceButton } from '@/components/pacer/SentenceButton';
+import { Orb, Row } from '@/components/ui';
 import { useBeatPulse } from '@/hooks/practice/useBeatPulse';
 import { useVisitSetting } from '@/hooks/useStores';
 import type { PacerPractice } from '@/stores/practice/pacerPractice';
@@ -76,23 +77,9 @@ export function BeatStage({ practice, hasSentences }: Props) {
   const isSelfPaced = useVisitSetting(settings, 'selfPaced').value;
   return (
     <Row gap={GAP.tight} style={styles.stage}>
-      {hasSentences && (
-        <RoundButton
-          label="Back a sentence"
-          icon="play-skip-back"
-          tone="soft"
-          onPress={pacer.moveBack}
-        />
-      )}
+      {hasSentences && <SentenceButton pacer={pacer} direction="back" />}
       {isSelfPaced ? <TapCircle practice={practice} /> : <SteadyCircle practice={practice} />}
-      {hasSentences && (
-        <RoundButton
-          label="Next sentence"
-          icon="play-skip-forward"
-          tone="soft"
-          onPress={pacer.skipSentence}
-        />
-      )}
+      {hasSentences && <SentenceButton pacer={pacer} direction="next" />}
     </Row>
   );
 }

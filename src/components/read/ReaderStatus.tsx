@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { SentenceButton } from '@/components/pacer/SentenceButton';
 import { ElapsedTime } from '@/components/practice/ElapsedTime';
-import { AppText, Meter, RoundButton, Row } from '@/components/ui';
+import { AppText, Meter, Row } from '@/components/ui';
 import { useVisitSetting } from '@/hooks/useStores';
 import { formatExactDuration } from '@/lib/format';
 import { getProgress } from '@/lib/pace/pacerSteps';
@@ -34,20 +35,8 @@ export function ReaderStatus({ practice, caption }: { practice: PacerPractice; c
         </Row>
         <Meter label="Reading progress" ratio={percent / 100} />
       </View>
-      <RoundButton
-        label="Back a sentence"
-        icon="play-skip-back"
-        tone="soft"
-        onPress={pacer.moveBack}
-      />
-      {isRepeating && finishedSec === null && (
-        <RoundButton
-          label="Next sentence"
-          icon="play-skip-forward"
-          tone="soft"
-          onPress={pacer.skipSentence}
-        />
-      )}
+      <SentenceButton pacer={pacer} direction="back" />
+      {isRepeating && finishedSec === null && <SentenceButton pacer={pacer} direction="next" />}
     </Row>
   );
 }

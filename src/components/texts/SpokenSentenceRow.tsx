@@ -1,4 +1,4 @@
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { AppText } from '@/components/ui';
 import { useFrame } from '@/hooks/useFrame';
@@ -20,10 +20,8 @@ export function SpokenSentenceRow({ sentence: { text, words }, onWordPress }: Pr
   }));
 
   return (
-    <AppText
-      variant="reading"
-      scale={isTablet ? 1.1 : 0.94}
-      testID="text-sentence"
+    <View
+      accessible
       role="group"
       aria-label={text}
       accessibilityActions={actions}
@@ -33,13 +31,15 @@ export function SpokenSentenceRow({ sentence: { text, words }, onWordPress }: Pr
       }}
       style={styles.sentence}
     >
-      {words.flatMap((word, index) => [
-        index > 0 && ' ',
-        <Text key={index} onPress={() => onWordPress(word)}>
-          {formatDottedWord(word.syllables)}
-        </Text>,
-      ])}
-    </AppText>
+      <AppText variant="reading" scale={isTablet ? 1.1 : 0.94} testID="text-sentence">
+        {words.flatMap((word, index) => [
+          index > 0 && ' ',
+          <Text key={index} onPress={() => onWordPress(word)}>
+            {formatDottedWord(word.syllables)}
+          </Text>,
+        ])}
+      </AppText>
+    </View>
   );
 }
 

@@ -83,6 +83,12 @@ export function createKeyValueStore(onRepair: () => void) {
       for (const key of keys) await removeKey(key);
     },
 
+    /** Removes `key` and its quarantined copies. */
+    async purgeKey(key: string) {
+      for (const copyKey of await listKeys(`${QUARANTINE_PREFIX}${key}/`)) await removeKey(copyKey);
+      await removeKey(key);
+    },
+
     /** Wraps `operation` so that all wrapped calls run one at a time, in call order. */
     createTransaction<Args extends unknown[], Result>(
       operation: (...args: Args) => Promise<Result>,

@@ -21,6 +21,6 @@ export function createTextRepository(store: KeyValueStore, reader: BulkReader, p
       // An update, so that an unreadable value is never overwritten.
       store.updateValue(createEntry(prefix + text.id), () => text),
     ),
-    removeText: store.createTransaction((id: string) => store.removePrefix(prefix + id)),
+    removeText: store.createTransaction((id: string) => store.purgeKey(prefix + id)),
   };
 }
