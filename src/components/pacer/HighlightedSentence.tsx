@@ -30,32 +30,24 @@ interface UnitProps extends UnitAppearance, TextCursor {
 const TextUnit = memo(function TextUnit(props: UnitProps) {
   const { variant, scale, sentenceIndex, unitIndex, marker, sentenceLabel, onUnitPress } = props;
   const isHighlighted = marker === 'fill';
-  const textElement = (
-    <AppText
-      variant={variant}
-      scale={scale}
-      tone={isHighlighted ? 'onAccent' : props.tone}
-      aria-hidden={!isHighlighted}
-      onPress={onUnitPress && (() => onUnitPress({ sentenceIndex, unitIndex }))}
-      style={styles.unit}
-    >
-      {props.text}
-    </AppText>
-  );
-  // Only marked or labelled units need a container, which halves the view count of a long text.
+  // The container is always mounted, so that a beat changes colours and lays out no text.
   return (
     <>
-      {marker || sentenceLabel ? (
-        <View testID={isHighlighted ? props.highlightTestID : undefined} style={styles.unit}>
-          {sentenceLabel && (
-            <View accessible role="group" aria-label={sentenceLabel} style={styles.label} />
-          )}
-          {marker && <CursorMarker variant={marker} onMount={props.onMarkerMount} />}
-          {textElement}
-        </View>
-      ) : (
-        textElement
-      )}
+      <View testID={isHighlighted ? props.highlightTestID : undefined} style={styles.unit}>
+        {sentenceLabel && (
+          <View accessible role="group" aria-label={sentenceLabel} style={styles.label} />
+        )}
+        {marker && <CursorMarker variant={marker} onMount={props.onMarkerMount} />}
+        <AppText
+          variant={variant}
+          scale={scale}
+          tone={isHighlighted ? 'onAccent' : props.tone}
+          aria-hidden={!isHighlighted}
+          onPress={onUnitPress && (() => onUnitPress({ sentenceIndex, unitIndex }))}
+        >
+          {props.text}
+        </AppText>
+      </View>
       {props.hasDot && (
         <AppText variant={variant} scale={scale} tone="faint" aria-hidden style={styles.dot}>
           ·
