@@ -12,8 +12,7 @@ export function OnsetListScreen() {
       </TopBar>
       <ScrollPage>
         <AppText tone="soft" centred>
-          Practise starting softly, as another way into a hard word. Go from a quiet breath to whole
-          sentences.
+          A soft start is another way into a hard word.
         </AppText>
         <OwnTextsLink />
         <Columns>

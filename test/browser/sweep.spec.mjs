@@ -11,15 +11,33 @@ const OTHER_VIEWS = [
   { width: 1180, height: 820, colorScheme: 'dark' },
 ];
 
+const MAIN_SCENES = [
+  'home',
+  'daf-sound',
+  'paced-waiting',
+  'onset-gentle',
+  'reader-daf',
+  'text',
+  'log',
+  'summary',
+];
+const ALL_SCENES = Object.keys(SCENES);
+
 const SWEEPS = [
-  { name: 'on a small phone', views: [SMALL_PHONE], textPercent: 100, tag: [] },
+  { name: 'on a small phone', sceneNames: MAIN_SCENES, views: [SMALL_PHONE], tag: [] },
   {
-    name: 'on phones and tablets in both themes',
-    views: OTHER_VIEWS,
-    textPercent: 100,
+    name: 'on phones and tablets',
+    sceneNames: ALL_SCENES,
+    views: [SMALL_PHONE, ...OTHER_VIEWS],
     tag: '@slow',
   },
-  { name: 'at 200% text', views: [SMALL_PHONE], textPercent: 200, tag: '@slow' },
+  {
+    name: 'at 200% text',
+    sceneNames: ALL_SCENES,
+    views: [SMALL_PHONE],
+    textPercent: 200,
+    tag: '@slow',
+  },
 ];
 
 function findLayoutFaults() {
@@ -59,10 +77,10 @@ async function findViolations(page) {
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
-for (const { name, views, textPercent, tag } of SWEEPS) {
-  for (const [sceneName, scene] of Object.entries(SCENES)) {
+for (const { name, sceneNames, views, textPercent = 100, tag } of SWEEPS) {
+  for (const sceneName of sceneNames) {
     test(`${sceneName} is accessible and fits ${name}`, { tag }, async ({ page }) => {
-      await stage(page, scene, { text: textPercent });
+      await stage(page, SCENES[sceneName], { text: textPercent });
       await checkViews(page, views);
     });
   }

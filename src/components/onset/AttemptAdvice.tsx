@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui';
 import type { OnsetTool } from '@/stores/tools/onsetTool';
 
 const MODEL_CURVE_ADVICE =
-  'A gentle start, like the dashed curve, is still rising at the 120 ms line.';
+  'A gentle start, like the dashed curve, is still rising at the 120\u00a0ms line.';
 const VOICED_ADVICE = {
   gentle: 'Your voice eased in.',
   sudden: 'Let a little more air out first.',

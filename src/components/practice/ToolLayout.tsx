@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   sideBySide: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   boundedHeight: { maxHeight: MAX_PANEL_HEIGHT },
-  stage: { flex: 1, height: '100%' },
+  stage: { flex: 1, height: '100%', paddingBottom: GAP.small },
   panel: { width: '46%', minWidth: 320, maxWidth: 440, height: '100%', borderLeftWidth: 1 },
   middle: { flexGrow: 1, justifyContent: 'center' },
 });
