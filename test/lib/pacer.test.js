@@ -68,6 +68,25 @@ describe('the stream clock', () => {
     expect(createClock().getAudibleFrame(2000, 1300)).toBe(48 * 980);
   });
 
+  test('averages a latency that alternates between two values', () => {
+    const clock = new StreamClock();
+    for (const outputLatencyMs of [14, 18, 14, 18]) {
+      clock.push({ frame: 0, sampleRate: 48000, outputLatencyMs }, 0);
+    }
+    expect(clock.getAudibleFrame(1000, 0)).toBe(48 * (1000 - 16));
+  });
+
+  test('follows a 50 ms underrun within 30 positions', () => {
+    const clock = createClock();
+    for (let index = 0; index < 30; index++) {
+      clock.push(
+        { frame: 14400 + 1584 * index, sampleRate: 48000, outputLatencyMs: 20 },
+        1350 + 33 * index,
+      );
+    }
+    expect(clock.getAudibleFrame(3000, 2400)).toBe(48 * (2000 - 50 - 20));
+  });
+
   test('gives the current frame for a time that it can no longer meet', () => {
     expect(createClock().getAudibleFrame(1300, 1300)).toBe(48 * 300);
   });

@@ -1,9 +1,8 @@
 import type { StreamPosition } from '@/types/audio';
 
-import { getMedian } from '../statistics';
-
-/** About five seconds of positions: enough to filter jitter, few enough to follow clock drift. */
-const WINDOW_SIZE = 150;
+/** About a second of positions: enough to filter jitter, few enough to recover from an underrun. */
+const ORIGIN_WINDOW_SIZE = 30;
+const LATENCY_WINDOW_SIZE = 150;
 
 /** Maps `performance.now()` times to a stream's frames. */
 export class StreamClock {
@@ -15,17 +14,17 @@ export class StreamClock {
     this.sampleRate = sampleRate;
     this.originsMs.push(receivedMs - (1000 * frame) / sampleRate);
     this.latenciesMs.push(outputLatencyMs);
-    if (this.originsMs.length > WINDOW_SIZE) {
-      this.originsMs.shift();
-      this.latenciesMs.shift();
-    }
+    if (this.originsMs.length > ORIGIN_WINDOW_SIZE) this.originsMs.shift();
+    if (this.latenciesMs.length > LATENCY_WINDOW_SIZE) this.latenciesMs.shift();
   }
 
   /** The frame that is heard at `timeMs`, or the frame being rendered at `nowMs` if that is later. */
   getAudibleFrame(timeMs: number, nowMs: number): number {
     // A position can only arrive late, so the smallest origin has the least delivery delay.
     const originMs = Math.min(...this.originsMs);
-    const renderMs = Math.max(nowMs, timeMs - (getMedian(this.latenciesMs) ?? 0));
+    // The mean, since a median jumps when the reported latency alternates between two values.
+    const latencyMs = this.latenciesMs.reduce((sum, ms) => sum + ms, 0) / this.latenciesMs.length;
+    const renderMs = Math.max(nowMs, timeMs - latencyMs);
     return Math.round(((renderMs - originMs) * this.sampleRate) / 1000);
   }
 }
